@@ -1,0 +1,39 @@
+const ES_MODULE_PACKAGES =
+  "react-native|@react-native|expo|@expo|standard-navigation|react-redux|@reduxjs|immer";
+
+const moduleNameMapper = { "^@/(.*)$": "<rootDir>/src/$1" };
+
+const phone = (platform) => ({
+  displayName: platform,
+  preset: `jest-expo/${platform}`,
+  testMatch: ["<rootDir>/tests/native/*.test.js"],
+  setupFilesAfterEnv: ["<rootDir>/tests/native/setup.js"],
+  resolver: "react-native-worklets/jest/resolver.js",
+  transformIgnorePatterns: [
+    `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,
+    "/node_modules/@react-native/babel-preset/",
+  ],
+  moduleNameMapper: {
+    ...moduleNameMapper,
+    // The sources that Metro bundles. The prebuilt files hide their worklets from Babel.
+    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
+    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
+      "react-native-gesture-handler/src/components/$1",
+  },
+});
+
+module.exports = {
+  testTimeout: 120000,
+  projects: [
+    {
+      displayName: "node",
+      // Jest 29 cannot format inline snapshots with Prettier 3.
+      prettierPath: null,
+      testMatch: ["<rootDir>/tests/{config,domain,store}/*.test.js"],
+      setupFiles: ["<rootDir>/tests/support/seedProperties.js"],
+      moduleNameMapper,
+    },
+    phone("ios"),
+    phone("android"),
+  ],
+};
