@@ -1,0 +1,11 @@
+import { Decimal } from "./decimal";
+
+const TOLERANCE = "0.005";
+
+export const isWithinTolerance = (value, target) =>
+  value.minus(target).abs().lte(target.times(TOLERANCE));
+
+export function isCorrect({ unit, dividend, divisor }, answeredValue) {
+  const given = unit ? Decimal(answeredValue) : Decimal(answeredValue).round();
+  return isWithinTolerance(given.times(divisor), dividend);
+}

@@ -1,0 +1,158 @@
+import * as fc from "fast-check";
+import { formatNumber, formatQuantity } from "@/domain/format";
+import { readNumber } from "@/domain/typing/readNumber";
+import { anyUnit, anyValue } from "../support/arbitraries";
+
+const KM = { unit: "km", decimalMark: "." };
+const SCALE = { unit: null, decimalMark: "." };
+const withComma = (field) => ({ ...field, decimalMark: "," });
+
+const rows = (table) => table.flatMap(([texts, result]) => texts.map((text) => [text, result]));
+
+const IN_ANY_FIELD = [
+  [["50 000", "50\u00A0000", "50\u202F000", "50\u2009000", "50’000", "50'000"], 50000],
+  [["1,000,000", "1.000.000", "10,00,000", "1, 000, 000"], 1000000],
+  [["５００００", "٥٠٬٠٠٠", "۵۰۰۰۰", "५००००", "৫০০০০", "\u200F50000\u200E", "=50000"], 50000],
+  [["1000000000"], 1e9],
+  [["0.000001", "0,000 001"], 0.000001],
+];
+
+test.each(
+  rows([
+    ...IN_ANY_FIELD,
+    [["1.5", "1,5", "1.50", " 1.5 ", "01.5", "1.5000000", "+1.5", "1·5"], 1.5],
+    [["１．５", "１，５", "1。5", "١٫٥", "۱٫۵", "१.५", "١٫٥٠٠"], 1.5],
+    [["1.5 km", "1.5KM", "1,5 kilometres", "1.5 km.", "≈ 1.5 km", "1.5㎞"], 1.5],
+    [[".5", ",5"], 0.5],
+    [["5.", "5,"], 5],
+    [["0,125", "0.125"], 0.125],
+    [["1,234.5", "1.234,5", "1 234,5"], 1234.5],
+  ]),
+)("a distance typed as %j is %d on any device", (text, value) => {
+  expect(readNumber(text, KM).value).toBe(value);
+  expect(readNumber(text, withComma(KM)).value).toBe(value);
+});
+
+test.each(
+  rows([
+    ...IN_ANY_FIELD,
+    [["50,000", "50.000", "1:50000", "1：50000", "1/50000", "1 : 50,000", "1 to 50 000"], 50000],
+    [["1,500", "1.500"], 1500],
+    [["0.5"], 0.5],
+    [["≈ 1:14286"], 14286],
+  ]),
+)("a scale typed as %j is %d on any device", (text, value) => {
+  expect(readNumber(text, SCALE).value).toBe(value);
+  expect(readNumber(text, withComma(SCALE)).value).toBe(value);
+});
+
+test.each([
+  ["50.000", "50,000", KM, 50, 50000],
+  ["1.500", "1,500", KM, 1.5, 1500],
+  ["1,500", "1.500", withComma(KM), 1.5, 1500],
+  ["1,234", "1.234", withComma(KM), 1.234, 1234],
+])("%s is a decimal where %s offers both readings", (own, other, field, decimal, grouped) => {
+  expect(readNumber(own, field).value).toBe(decimal);
+  const { value, choices } = readNumber(other, field);
+  expect(value).toBeUndefined();
+  expect(choices.map(({ text }) => readNumber(text, field).value)).toEqual([decimal, grouped]);
+});
+
+test("a loosely grouped scale offers both readings", () => {
+  const labels = readNumber("5000,000", SCALE).choices.map(({ label }) => label);
+  expect(labels).toEqual(["1:5000", "1:5\u202F000\u202F000"]);
+});
+
+test.each(
+  rows([
+    [["0", "-3", "−3", "0.0"], /greater than 0/],
+    [["2000000000", "1000000000.1"], /at most 1\s000\s000\s000/],
+    [["0.1234567"], /at most 6 decimal places/],
+    [["abc", "Infinity", "NaN", "½", "."], /not a number/],
+    [["1.2.3", "5,00,00", "1 5", "1,,5", "1,000 000.5,1"], /marks and spaces/],
+    [["5e4", "5×10^4", "5²"], /without a power/],
+    [["0x10", "1½", "3+4", "50k", "2 miles"], /not part of a number/],
+    [["1".repeat(41), "1".repeat(1e6)], /at most 40 characters/],
+  ]).map(([text, cause]) => [text.slice(0, 45), cause, text]),
+)("%j is refused in any field with %s", (_, cause, text) => {
+  for (const field of [KM, SCALE]) {
+    expect(readNumber(text, field)).toMatchObject({
+      status: "refused",
+      message: expect.stringMatching(cause),
+    });
+  }
+});
+
+test.each([
+  ["1500 m", KM, "Give this in km, not in m."],
+  ["1:50000", KM, "That looks like a scale. Type a distance in km."],
+  ["1：50000", KM, "That looks like a scale. Type a distance in km."],
+  ["1/50000", KM, "Type a distance in km as a decimal, not as a fraction."],
+  ["1.5 km", SCALE, "A scale has no unit. Leave out “km”."],
+  ["1.5KM", SCALE, "A scale has no unit. Leave out “km”."],
+  ["2:50000", SCALE, "A scale starts with 1: and has one number after it. Type that number."],
+  ["2.5", { ...SCALE, wholeScale: true }, "A scale needs a whole number, 1 or more."],
+  ["100000001", { ...SCALE, wholeScale: true }, "The number can be at most 100\u202F000\u202F000."],
+])("%j is refused where it does not fit", (text, field, message) => {
+  expect(readNumber(text, field)).toMatchObject({ status: "refused", message });
+});
+
+test("only unusual text is echoed", () => {
+  expect(readNumber("1.5", KM).readAs).toBeNull();
+  expect(readNumber("1,5", KM).readAs).toBe("1.5 km");
+  expect(readNumber("50.000", KM).readAs).toBe("50 km");
+  expect(readNumber("50.000", SCALE).readAs).toBe("1:50000");
+});
+
+test.each([
+  ...["0.05", ",5", "50 000", "1,000,000", "10,00,000", "1.234,5", "1.5 kilometres"].map((text) => [
+    text,
+    KM,
+  ]),
+  ...["1:2 500 000", "1/50000", "2,500", "1 to 50", "10 00 000", "1'000'000"].map((text) => [
+    text,
+    { ...SCALE, wholeScale: true },
+  ]),
+])("no error shows on the way to %j", (text, field) => {
+  for (let length = 1; length <= text.length; length += 1) {
+    const { status, halfTyped } = readNumber(text.slice(0, length), field);
+    expect([length, status !== "refused" || halfTyped]).toEqual([length, true]);
+  }
+});
+
+test("text that cannot be mended is not taken as half typed", () => {
+  const texts = ["abc", "-3", "1.2.3", "2000000000", "1500 m", "0.1234567"];
+  expect(texts.filter((text) => readNumber(text, KM).halfTyped)).toEqual([]);
+});
+
+const anyMark = fc.constantFrom(".", ",", "٫");
+
+test("any printed number reads back to itself, or to a choice that holds it", () => {
+  fc.assert(
+    fc.property(anyValue, anyUnit, anyMark, (value, unit, decimalMark) => {
+      const read = (text) => readNumber(text, { unit, decimalMark });
+      for (const printed of [formatNumber(value), formatQuantity(value, unit)]) {
+        const reading = read(printed);
+        expect(reading.choices?.map(({ text }) => read(text).value) ?? [reading.value]).toContain(
+          value,
+        );
+      }
+      const scale = Math.ceil(value);
+      expect(readNumber(formatQuantity(scale), { unit: null, decimalMark }).value).toBe(scale);
+    }),
+    { numRuns: 2000 },
+  );
+});
+
+test("any text gives a value within the limits, or a reason", () => {
+  const nearlyNumbers = fc.string({ unit: fc.constantFrom(..."0015 .,'٫:/-ekm\n٥=") });
+  const anyText = fc.oneof(nearlyNumbers, fc.string({ unit: "binary" }));
+  fc.assert(
+    fc.property(anyText, fc.option(anyUnit), anyMark, (text, unit, decimalMark) => {
+      const { status, value, message } = readNumber(text, { unit, decimalMark });
+      if (status === "read") expect(value >= 1e-6 && value <= 1e9).toBe(true);
+      else expect(status === "blank" || message.length > 0).toBe(true);
+    }),
+    { numRuns: 10000 },
+  );
+});
