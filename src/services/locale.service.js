@@ -1,0 +1,3 @@
+import { getLocales } from "expo-localization";
+
+export const deviceDecimalMark = () => getLocales()[0].decimalSeparator ?? ".";

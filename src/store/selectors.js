@@ -1,0 +1,94 @@
+import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
+import bank from "@/data/bank.json";
+import { newestMistakeFirst } from "@/domain/mistakes";
+import { DEFAULT_SESSION_LENGTH } from "@/domain/session";
+import { addTallies, isSinceReset, tallyAttempts } from "@/domain/statistics";
+
+const RECENT_SESSION_COUNT = 10;
+
+const flatList = (list) => {
+  const flatten = lruMemoize((pages) => [].concat(...pages));
+  return (state) => flatten(state.records[list]);
+};
+
+export const selectSessions = flatList("sessions");
+export const selectMistakes = flatList("mistakes");
+const selectCustomQuestions = flatList("customQuestions");
+const selectFeedback = flatList("feedback");
+
+export const selectStorageStatus = ({ storage: { phase, writeFailed, foundDamage } }) => ({
+  phase,
+  writeFailed,
+  foundDamage,
+});
+export const selectIsAllSaved = (state) => state.storage.unsaved.length === 0;
+export const selectDrill = (state) => state.drill;
+export const selectResetId = (state) => state.records.settings.resetId;
+const selectResetAt = (state) => state.records.settings.statsResetAt;
+export const selectLastLength = (state) =>
+  state.records.settings.lastSessionLength ?? DEFAULT_SESSION_LENGTH;
+
+export const selectNewestCustomQuestions = createSelector([selectCustomQuestions], (questions) =>
+  [...questions].reverse(),
+);
+
+export const selectQuestions = createSelector([selectNewestCustomQuestions], (custom) => [
+  ...custom,
+  ...bank,
+]);
+
+export const selectQuestionsById = createSelector(
+  [selectQuestions],
+  (questions) => new Map(questions.map((question) => [question.id, question])),
+);
+
+/** Newest first. A mistake whose question is gone cannot be shown or practised. */
+export const selectMistakeRows = createSelector(
+  [selectMistakes, selectQuestionsById],
+  (mistakes, questions) =>
+    mistakes
+      .filter(({ questionId }) => questions.has(questionId))
+      .sort(newestMistakeFirst)
+      .map((mistake) => ({ mistake, question: questions.get(mistake.questionId) })),
+);
+
+export const selectMistakeOf = (state, id) =>
+  selectMistakes(state).find(({ questionId }) => questionId === id);
+
+export const selectCurrentMistake = (state) =>
+  selectMistakeOf(state, state.drill.questions[state.drill.index]?.id);
+
+export const selectOpenMistakeCount = createSelector(
+  [selectMistakes, selectQuestionsById],
+  (mistakes, questions) =>
+    mistakes.filter(({ status, questionId }) => status === "open" && questions.has(questionId))
+      .length,
+);
+
+export const selectFeedbackRows = createSelector(
+  [selectFeedback, selectQuestionsById],
+  (entries, questions) =>
+    entries.map((entry) => ({ entry, question: questions.get(entry.questionId) })).reverse(),
+);
+
+// A full page of attempts never changes, so an answer recounts one page only.
+const tallyPage = weakMapMemoize(tallyAttempts);
+
+export const selectTally = createSelector(
+  [(state) => state.records.attempts, selectResetId, selectResetAt],
+  (pages, resetId, resetAt) => addTallies(pages.map((page) => tallyPage(page, resetId, resetAt))),
+);
+
+export const selectSessionHistory = createSelector(
+  [selectSessions, selectResetId, selectResetAt],
+  (sessions, resetId, resetAt) => {
+    const listed = sessions.filter(
+      (session) =>
+        session.answeredCount > 0 && isSinceReset(session, session.startedAt, resetId, resetAt),
+    );
+    return {
+      completedCount: listed.filter(({ status }) => status === "completed").length,
+      recent: listed.slice(-RECENT_SESSION_COUNT).reverse(),
+    };
+  },
+);

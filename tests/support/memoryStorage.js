@@ -1,0 +1,29 @@
+const ANDROID_READ_LIMIT = 2 * 1024 * 1024;
+
+/** The app's storage interface on a Map, with Android's read limit and faults on demand. */
+export function memoryStorage(initial = {}) {
+  const values = new Map(Object.entries(initial));
+  const storage = {
+    values,
+    writes: [],
+    writesLeft: Infinity,
+    unreadableKey: null,
+    dump: () => Object.fromEntries(values),
+    async get(key) {
+      const value = values.get(key) ?? null;
+      if (key === storage.unreadableKey) throw new Error("Read failed");
+      if (Buffer.byteLength(value ?? "") > ANDROID_READ_LIMIT) throw new Error("Row too big");
+      return value;
+    },
+    async set(key, value) {
+      if (storage.writesLeft <= 0) throw new Error("Write failed");
+      storage.writesLeft -= 1;
+      storage.writes.push({ key, bytes: Buffer.byteLength(value) });
+      values.set(key, value);
+    },
+    async remove(key) {
+      values.delete(key);
+    },
+  };
+  return storage;
+}
