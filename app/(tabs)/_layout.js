@@ -1,0 +1,32 @@
+import { Tabs } from "expo-router/js-tabs";
+import { useSelector } from "react-redux";
+import { TabBar } from "@/components/shell/TabBar";
+import { selectOpenMistakeCount } from "@/store/selectors";
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function MainTabBar({ state, navigation }) {
+  const openMistakes = useSelector(selectOpenMistakeCount);
+  return (
+    <TabBar
+      selected={state.routes[state.index].name}
+      onSelect={navigation.navigate}
+      tabs={[
+        { name: "convert", title: "Convert", icon: "calculator" },
+        { name: "practice", title: "Practice", icon: "school" },
+        { name: "mistakes", title: "Mistakes", icon: "book", count: openMistakes },
+        { name: "stats", title: "Stats", icon: "stats-chart" },
+        { name: "more", title: "More", icon: "ellipsis-horizontal-circle" },
+      ]}
+    />
+  );
+}
+
+export default function TabsLayout() {
+  return (
+    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(props) => <MainTabBar {...props} />}>
+      {/* The first route is where Android Back leads. */}
+      <Tabs.Screen name="practice" />
+    </Tabs>
+  );
+}

@@ -1,0 +1,80 @@
+import { useMemo, useState } from "react";
+import { AppText } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { Segments } from "@/components/Choices";
+import { Header } from "@/components/Header";
+import { TypeCards } from "@/components/practice/TypeCards";
+import { Body, Footer, Screen } from "@/components/Screen";
+import { formatCount } from "@/domain/format";
+import { matchesKind, SOURCE_NAMES, TYPE_NAMES } from "@/domain/questionTypes";
+import { SESSION_LENGTHS } from "@/domain/session";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useStartDrill } from "@/hooks/useStartDrill";
+import { startPractice } from "@/store/drillActions";
+import { selectLastLength, selectQuestions, selectTally } from "@/store/selectors";
+import { layout } from "@/theme";
+
+const countOf = (questions, kind) =>
+  questions.filter((question) => matchesKind(question, kind)).length;
+
+const bankCountsOf = (questions) =>
+  Object.fromEntries(
+    Object.keys(TYPE_NAMES).map((type) => [type, countOf(questions, { type, source: "bank" })]),
+  );
+
+function PoolNotice({ poolSize }) {
+  return (
+    <AppText variant="label" tone="warning" aria-live="polite" style={layout.centred}>
+      {poolSize === 0
+        ? "No questions of this type yet"
+        : `Only ${formatCount(poolSize, "question")} available, so the session will be shorter.`}
+    </AppText>
+  );
+}
+
+export default function PracticeScreen() {
+  const questions = useFocusedSelector(selectQuestions);
+  const tally = useFocusedSelector(selectTally);
+  const lastLength = useFocusedSelector(selectLastLength);
+  const [type, setType] = useState("mixed");
+  const [source, setSource] = useState("bank");
+  const [length, setLength] = useState(lastLength);
+  const start = useStartDrill();
+  const bankCounts = useMemo(() => bankCountsOf(questions), [questions]);
+  const poolSize = countOf(questions, { type, source });
+
+  return (
+    <Screen>
+      <Header title="Practice" />
+      <Body>
+        <TypeCards value={type} onChange={setType} bankCounts={bankCounts} tally={tally} />
+        <Segments
+          showLabel
+          label="Session length"
+          options={SESSION_LENGTHS}
+          value={length}
+          onChange={setLength}
+        />
+        <Segments
+          showLabel
+          label="Questions from"
+          options={SOURCE_NAMES}
+          value={source}
+          onChange={setSource}
+        />
+        {poolSize === 0 && (
+          <AppText variant="hint">You can add your own questions on the More tab.</AppText>
+        )}
+      </Body>
+      <Footer>
+        {poolSize < length && <PoolNotice poolSize={poolSize} />}
+        <Button
+          title="Start"
+          icon="play"
+          disabled={poolSize === 0}
+          onPress={() => start(startPractice({ type, source, length }))}
+        />
+      </Footer>
+    </Screen>
+  );
+}

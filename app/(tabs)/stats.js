@@ -1,0 +1,72 @@
+import { Button } from "@/components/Button";
+import { Card } from "@/components/Card";
+import { EmptyState } from "@/components/EmptyState";
+import { Header } from "@/components/Header";
+import { Body, Screen } from "@/components/Screen";
+import { RecentSessions } from "@/components/stats/RecentSessions";
+import { TypeAccuracy } from "@/components/stats/TypeAccuracy";
+import { WeakTypes } from "@/components/stats/WeakTypes";
+import { StatTiles } from "@/components/StatTiles";
+import { formatNumber } from "@/domain/format";
+import { accuracyPercent } from "@/domain/statistics";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
+import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useStartDrill } from "@/hooks/useStartDrill";
+import { startPractice } from "@/store/drillActions";
+import { resetStatistics } from "@/store/recordActions";
+import { selectLastLength, selectSessionHistory, selectTally } from "@/store/selectors";
+
+const RESET_DIALOG = {
+  title: "Reset statistics?",
+  message: "Every figure starts again from 0. Mistakes and My questions are kept.",
+  action: "Reset",
+};
+
+function Totals({ score, completedCount }) {
+  const answered = formatNumber(score.answered);
+  return (
+    <Card>
+      <StatTiles
+        tiles={[
+          { label: "Answered", value: answered, tone: "primary", testID: "total-answered" },
+          { label: "Accuracy", value: `${accuracyPercent(score)}%`, tone: "correct" },
+          { label: "Sessions completed", value: formatNumber(completedCount), tone: "neutral" },
+        ]}
+      />
+    </Card>
+  );
+}
+
+export default function StatsScreen() {
+  const tally = useFocusedSelector(selectTally);
+  const { completedCount, recent } = useFocusedSelector(selectSessionHistory);
+  const length = useFocusedSelector(selectLastLength);
+  const reset = useConfirmedAction(resetStatistics, RESET_DIALOG);
+  const start = useStartDrill();
+
+  return (
+    <Screen>
+      <Header title="Stats" />
+      <Body>
+        <Totals score={tally.mixed} completedCount={completedCount} />
+        {tally.mixed.answered === 0 ? (
+          <EmptyState
+            icon="stats-chart-outline"
+            title="No answers yet"
+            hint="Start a drill on the Practice tab to see your progress here."
+          />
+        ) : (
+          <>
+            <WeakTypes
+              tally={tally}
+              onPractise={(type) => start(startPractice({ type, source: "both", length }))}
+            />
+            <TypeAccuracy tally={tally} />
+            <RecentSessions sessions={recent} />
+            <Button kind="tinted" tone="wrong" title="Reset statistics" onPress={reset} />
+          </>
+        )}
+      </Body>
+    </Screen>
+  );
+}

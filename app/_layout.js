@@ -1,0 +1,75 @@
+import { Stack } from "expo-router";
+import { useState } from "react";
+import { Provider } from "react-redux";
+import { Banner } from "@/components/shell/Banner";
+import { Frame } from "@/components/shell/Frame";
+import { ProblemScreen } from "@/components/shell/ProblemScreen";
+import { backToPractice } from "@/hooks/navigation";
+import { useStorage } from "@/hooks/useStorage";
+// Imported for its listener, which must be added before the router's own.
+import "@/services/browserBack.service";
+import { deviceStorage } from "@/services/storage.service";
+import { createStore } from "@/store/createStore";
+
+const SCREEN_OPTIONS = { headerShown: false };
+
+function RenderError({ retry }) {
+  return (
+    <ProblemScreen
+      title="Something went wrong"
+      hint="Your answers and questions are still there."
+      action="Back to Practice"
+      onAction={() => {
+        backToPractice();
+        retry();
+      }}
+    />
+  );
+}
+
+function Screens() {
+  const storage = useStorage();
+  if (storage.phase === "loading") return null;
+  if (storage.phase === "unreadable") {
+    return (
+      <ProblemScreen
+        title="Could not read your saved records"
+        hint="Nothing has been changed or deleted."
+        action="Try again"
+        onAction={storage.retryRead}
+      />
+    );
+  }
+  return (
+    <>
+      {storage.writeFailed && (
+        <Banner
+          tone="wrong"
+          message="Could not save — try again"
+          action="Try again"
+          onAction={storage.retryWrite}
+        />
+      )}
+      {storage.foundDamage && (
+        <Banner
+          tone="warning"
+          message="Some saved records were damaged and have been kept aside. The rest are here."
+          action="OK"
+          onAction={storage.dismissDamage}
+        />
+      )}
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError} />
+    </>
+  );
+}
+
+export default function RootLayout() {
+  const [store] = useState(() => createStore(deviceStorage));
+  return (
+    <Provider store={store}>
+      <Frame>
+        <Screens />
+      </Frame>
+    </Provider>
+  );
+}

@@ -1,0 +1,84 @@
+import { useLocalSearchParams } from "expo-router";
+import { useState } from "react";
+import { View } from "react-native";
+import { useSelector } from "react-redux";
+import { Announced } from "@/components/Announced";
+import { AppText, Heading } from "@/components/AppText";
+import { Button } from "@/components/Button";
+import { EmptyState } from "@/components/EmptyState";
+import { FeedbackCard } from "@/components/feedback/FeedbackCard";
+import { FeedbackForm } from "@/components/feedback/FeedbackForm";
+import { QuestionPicker } from "@/components/feedback/QuestionPicker";
+import { Header } from "@/components/Header";
+import { Footer, ListBody, Screen } from "@/components/Screen";
+import { goBackOr } from "@/hooks/navigation";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
+import { useFeedbackForm } from "@/hooks/useFeedbackForm";
+import { openShareSheet } from "@/services/share.service";
+import { deleteFeedback } from "@/store/recordActions";
+import { selectFeedbackRows, selectQuestions } from "@/store/selectors";
+import { layout } from "@/theme";
+
+const SAVED_MESSAGE = "Saved on this device. Use Share to pass it on.";
+
+const DELETE_DIALOG = {
+  title: "Delete this feedback?",
+  message: "This cannot be undone.",
+  action: "Delete",
+};
+
+export default function FeedbackScreen() {
+  const form = useFeedbackForm(useLocalSearchParams().question);
+  const rows = useSelector(selectFeedbackRows);
+  const questions = useSelector(selectQuestions);
+  const remove = useConfirmedAction(deleteFeedback, DELETE_DIALOG);
+  const [isPicking, setIsPicking] = useState(false);
+
+  if (isPicking) {
+    const pick = (questionId) => {
+      form.change({ questionId });
+      setIsPicking(false);
+    };
+    return (
+      <Screen>
+        <Header title="Link a question" onBack={() => setIsPicking(false)} />
+        <QuestionPicker questions={questions} onPick={pick} />
+      </Screen>
+    );
+  }
+  return (
+    <Screen>
+      <Header title="Feedback" onBack={() => goBackOr("/more")} />
+      <ListBody
+        data={rows}
+        keyExtractor={({ entry }) => entry.id}
+        renderItem={({ item }) => (
+          <FeedbackCard {...item} onShare={openShareSheet} onDelete={remove} />
+        )}
+        ListHeaderComponent={
+          <View style={layout.stack}>
+            <FeedbackForm form={form} onPickQuestion={() => setIsPicking(true)} />
+            <Heading>Past feedback</Heading>
+          </View>
+        }
+        ListEmptyComponent={
+          <EmptyState
+            icon="chatbubble-ellipses-outline"
+            title="No feedback yet"
+            hint="What you save stays on this device unless you share it."
+          />
+        }
+      />
+      <Footer>
+        {form.wasJustSaved && (
+          <Announced message={SAVED_MESSAGE}>
+            <AppText variant="label" tone="correct" style={layout.centred}>
+              {SAVED_MESSAGE}
+            </AppText>
+          </Announced>
+        )}
+        <Button title="Save" onPress={form.save} />
+      </Footer>
+    </Screen>
+  );
+}

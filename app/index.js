@@ -1,0 +1,5 @@
+import { Redirect } from "expo-router";
+
+export default function LaunchScreen() {
+  return <Redirect href="/practice" />;
+}

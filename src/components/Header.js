@@ -1,0 +1,34 @@
+import { StyleSheet, View } from "react-native";
+import { colors, layout, sizes, space } from "@/theme";
+import { Heading } from "./AppText";
+import { IconTile } from "./IconTile";
+import { Touchable } from "./Touchable";
+
+export function Header({ title, onBack, backLabel = "Back", backIcon = "arrow-back" }) {
+  return (
+    <View style={styles.header}>
+      <View style={styles.content}>
+        {onBack && (
+          <Touchable aria-label={backLabel} onPress={onBack}>
+            <IconTile name={backIcon} tone="neutral" />
+          </Touchable>
+        )}
+        <Heading level={1} variant="title" style={layout.fill}>
+          {title}
+        </Heading>
+      </View>
+    </View>
+  );
+}
+
+const styles = StyleSheet.create({
+  header: { backgroundColor: colors.card, borderBottomWidth: 1, borderBottomColor: colors.line },
+  content: {
+    ...layout.column,
+    ...layout.row,
+    gap: space.md,
+    minHeight: sizes.target + space.md,
+    paddingHorizontal: space.lg,
+    paddingVertical: space.xs,
+  },
+});

@@ -1,0 +1,18 @@
+import { TYPE_NAMES } from "@/domain/questionTypes";
+import { AppText } from "../AppText";
+import { Badge } from "../Badge";
+import { Card } from "../Card";
+import { BarScale } from "../working/BarScale";
+
+export function QuestionCard({ question, isAnswered = false, children }) {
+  return (
+    <Card>
+      <Badge>{TYPE_NAMES[question.type]}</Badge>
+      <AppText testID="question" variant={isAnswered ? "strong" : "question"}>
+        {question.prompt}
+      </AppText>
+      {question.scaleGivenAs === "bar" && <BarScale {...question.scaleKey} />}
+      {children}
+    </Card>
+  );
+}

@@ -1,0 +1,45 @@
+import { CATEGORY_NAMES } from "@/domain/feedback";
+import { countCharacters, MAX_FEEDBACK_LENGTH } from "@/domain/limits";
+import { promptOf } from "@/domain/questionTypes";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { Card, TintedBox } from "../Card";
+import { Segments } from "../Choices";
+import { TextField } from "../TextField";
+
+/** form comes from useFeedbackForm. */
+export function FeedbackForm({ form, onPickQuestion }) {
+  const { draft, change, question, error } = form;
+  return (
+    <Card>
+      <Segments
+        showLabel
+        label="Category"
+        options={CATEGORY_NAMES}
+        value={draft.category}
+        onChange={(category) => change({ category })}
+      />
+      <TextField
+        multiline
+        label="Your feedback"
+        value={draft.text}
+        onChangeText={(text) => change({ text })}
+        error={error}
+        hint={`${countCharacters(draft.text)} of ${MAX_FEEDBACK_LENGTH} characters`}
+      />
+      {draft.questionId ? (
+        <TintedBox>
+          <AppText>{`Question: ${promptOf(question)}`}</AppText>
+          <Button
+            kind="plain"
+            icon="close"
+            title="Unlink question"
+            onPress={() => change({ questionId: undefined })}
+          />
+        </TintedBox>
+      ) : (
+        <Button kind="plain" icon="link-outline" title="Link a question" onPress={onPickQuestion} />
+      )}
+    </Card>
+  );
+}

@@ -1,0 +1,34 @@
+import { useState } from "react";
+import { searchQuestions } from "@/domain/feedback";
+import { AppText } from "../AppText";
+import { Card } from "../Card";
+import { EmptyState } from "../EmptyState";
+import { ListBody } from "../Screen";
+import { TextField } from "../TextField";
+import { Touchable } from "../Touchable";
+
+export function QuestionPicker({ questions, onPick }) {
+  const [search, setSearch] = useState("");
+  return (
+    <ListBody
+      data={searchQuestions(questions, search)}
+      ListHeaderComponent={
+        <TextField label="Search the questions" value={search} onChangeText={setSearch} />
+      }
+      ListEmptyComponent={
+        <EmptyState
+          icon="search-outline"
+          title="No question matches"
+          hint="Try one word or number from the question."
+        />
+      }
+      renderItem={({ item }) => (
+        <Touchable onPress={() => onPick(item.id)}>
+          <Card>
+            <AppText>{item.prompt}</AppText>
+          </Card>
+        </Touchable>
+      )}
+    />
+  );
+}

@@ -1,0 +1,37 @@
+import { View } from "react-native";
+import { formatCount } from "@/domain/format";
+import { SOURCE_NAMES, UNKNOWN_NAMES } from "@/domain/questionTypes";
+import { layout } from "@/theme";
+import { AppText } from "../AppText";
+import { Chips } from "../Choices";
+
+const FILTERS = [
+  ["status", "Status", { open: "Open", mastered: "Mastered", all: "Any status" }],
+  ["type", "Type", { mixed: "All types", ...UNKNOWN_NAMES }],
+  [
+    "source",
+    "Source",
+    { both: "All sources", bank: SOURCE_NAMES.bank, custom: SOURCE_NAMES.custom },
+  ],
+];
+
+export function MistakeFilters({ filter, onChange, matchCount }) {
+  return (
+    <View style={layout.tight}>
+      {FILTERS.map(([key, label, options]) => (
+        <Chips
+          key={key}
+          label={label}
+          options={options}
+          value={filter[key]}
+          onChange={(value) => onChange({ ...filter, [key]: value })}
+        />
+      ))}
+      {matchCount > 0 && (
+        <AppText variant="hint" aria-live="polite">
+          {`${formatCount(matchCount, "mistake")}, newest first`}
+        </AppText>
+      )}
+    </View>
+  );
+}

@@ -1,0 +1,26 @@
+import { memo } from "react";
+import { TYPE_NAMES } from "@/domain/questionTypes";
+import { AppText } from "../AppText";
+import { Badge } from "../Badge";
+import { Button } from "../Button";
+import { RecordCard } from "../RecordCard";
+
+export const CustomQuestionCard = memo(function CustomQuestionCard({ question, onEdit, onDelete }) {
+  return (
+    <RecordCard
+      testID="custom-question"
+      onDelete={() => onDelete(question.id)}
+      foot={
+        <Button
+          kind="plain"
+          icon="create-outline"
+          title="Edit"
+          onPress={() => onEdit(question.id)}
+        />
+      }
+    >
+      <Badge>{TYPE_NAMES[question.type]}</Badge>
+      <AppText variant="strong">{question.prompt}</AppText>
+    </RecordCard>
+  );
+});

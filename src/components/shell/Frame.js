@@ -1,0 +1,18 @@
+import { StatusBar } from "expo-status-bar";
+import { KeyboardAvoidingView, StyleSheet } from "react-native";
+import { SafeAreaView } from "react-native-safe-area-context";
+import { colors, layout } from "@/theme";
+
+/** Keeps every screen clear of the system bars and the keyboard. */
+export function Frame({ children }) {
+  return (
+    <SafeAreaView role="main" style={styles.frame}>
+      <StatusBar style="dark" />
+      <KeyboardAvoidingView behavior="padding" style={layout.fill}>
+        {children}
+      </KeyboardAvoidingView>
+    </SafeAreaView>
+  );
+}
+
+const styles = StyleSheet.create({ frame: { flex: 1, backgroundColor: colors.card } });

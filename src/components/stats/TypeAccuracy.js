@@ -1,0 +1,39 @@
+import { View } from "react-native";
+import { QUESTION_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
+import { accuracyPercent, TARGET_PERCENT } from "@/domain/statistics";
+import { layout } from "@/theme";
+import { AppText, Heading } from "../AppText";
+import { Card } from "../Card";
+import { ProgressBar } from "../ProgressBar";
+
+function TypeBar({ name, score }) {
+  const percent = accuracyPercent(score);
+  return (
+    <View style={layout.tight}>
+      <View style={[layout.wrap, layout.spread]}>
+        <AppText variant="label">{name}</AppText>
+        <AppText variant="hint">
+          {score.answered ? `${percent}% · ${score.correct} of ${score.answered}` : "not tried yet"}
+        </AppText>
+      </View>
+      <ProgressBar
+        label={`${name} accuracy`}
+        percent={percent}
+        target={TARGET_PERCENT}
+        tone={percent < TARGET_PERCENT ? "warning" : "correct"}
+      />
+    </View>
+  );
+}
+
+export function TypeAccuracy({ tally }) {
+  return (
+    <Card>
+      <Heading>Accuracy by type</Heading>
+      {QUESTION_TYPES.map((type) => (
+        <TypeBar key={type} name={TYPE_NAMES[type]} score={tally[type]} />
+      ))}
+      <AppText variant="hint">{`The tick marks ${TARGET_PERCENT}%.`}</AppText>
+    </Card>
+  );
+}

@@ -1,0 +1,59 @@
+import { useEffect, useMemo, useState } from "react";
+import { Decimal } from "@/domain/decimal";
+import { readNumber } from "@/domain/typing/readNumber";
+import { deviceDecimalMark } from "@/services/locale.service";
+
+const TYPING_PAUSE_MS = 1500;
+
+/**
+ * The state of a NumberField. Half-typed text shows no error until demand() is called.
+ * A live field has no button to call it, so a pause or leaving the field counts instead.
+ */
+export function useNumberField({ unit = null, wholeScale = false, isLive = false, initialValue }) {
+  const [decimalMark] = useState(deviceDecimalMark);
+  const [text, setText] = useState(() =>
+    initialValue ? Decimal(initialValue).toFixed().replace(".", decimalMark) : "",
+  );
+  const [isFinished, setIsFinished] = useState(false);
+  const reading = useMemo(
+    () => readNumber(text, { unit, wholeScale, decimalMark }),
+    [text, unit, wholeScale, decimalMark],
+  );
+
+  const isAwaitingMore = isLive && reading.halfTyped;
+  useEffect(() => {
+    if (!isAwaitingMore) return undefined;
+    const timer = setTimeout(() => setIsFinished(true), TYPING_PAUSE_MS);
+    return () => clearTimeout(timer);
+  }, [isAwaitingMore, text]);
+
+  const errors = {
+    blank: isFinished ? "Type a number first." : null,
+    refused: isFinished || !reading.halfTyped ? reading.message : null,
+  };
+  return {
+    text,
+    unit,
+    reading,
+    value: reading.value,
+    error: errors[reading.status] ?? null,
+    setText(typed) {
+      setText(typed);
+      setIsFinished(false);
+    },
+    onBlur: () => isAwaitingMore && setIsFinished(true),
+    demand: () => setIsFinished(true),
+  };
+}
+
+/** A number field whose unit the user picks. */
+export function useDistanceField({ initialUnit, ...options }) {
+  const [unit, setUnit] = useState(initialUnit);
+  return { ...useNumberField({ ...options, unit }), setUnit };
+}
+
+/** The two distances in a question's terms, or null until both can be read. */
+export const distancesOf = (map, real) =>
+  map.value && real.value
+    ? { mapValue: map.value, mapUnit: map.unit, realValue: real.value, realUnit: real.unit }
+    : null;

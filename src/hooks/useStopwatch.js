@@ -1,0 +1,23 @@
+import { useEffect, useRef } from "react";
+import { AppState } from "react-native";
+
+/** Gives a function for the time spent in the foreground since mount. Clock changes do not move it. */
+export function useStopwatch() {
+  const watch = useRef({ bankedMs: 0, runningSince: null });
+  const elapsed = ({ bankedMs, runningSince }) =>
+    bankedMs + (runningSince === null ? 0 : performance.now() - runningSince);
+
+  useEffect(() => {
+    const follow = (appState) => {
+      watch.current = {
+        bankedMs: elapsed(watch.current),
+        runningSince: appState === "active" ? performance.now() : null,
+      };
+    };
+    follow("active");
+    const listener = AppState.addEventListener("change", follow);
+    return () => listener.remove();
+  }, []);
+
+  return () => elapsed(watch.current);
+}
