@@ -1,0 +1,98 @@
+const { expect, test: base } = require("@playwright/test");
+const { answerOf, bank, storedList, toStored } = require("../support/records");
+
+/** The app as a user meets it: by roles, names and what is on screen. */
+function drive(page) {
+  const visible = (locator) => locator.filter({ visible: true });
+  const app = {
+    page,
+    dialogs: [],
+    acceptsDialogs: true,
+    button: (name) => page.getByRole("button", { name, exact: true }),
+    radio: (name) => page.getByRole("radio", { name: new RegExp(`^${name}(\\s|$)`) }),
+    text: (text) => visible(page.getByText(text)),
+    id: (testId) => visible(page.getByTestId(testId)),
+    tap: (name) => app.button(name).click(),
+    choose: (name) => app.radio(name).click(),
+    chooseIn: (group, name) =>
+      page
+        .getByRole("radiogroup", { name: group, exact: true })
+        .getByRole("radio", { name, exact: true })
+        .click(),
+    tab: (name) => page.getByRole("tab", { name }).click(),
+    row: (name) => page.getByRole("button", { name }).click(),
+
+    /** Opens a path with exactly these records, and any raw values, in storage. */
+    async open(path = "/", records = {}, raw = {}) {
+      await page.goto("/metadata.json");
+      await page.evaluate(
+        (stored) => {
+          localStorage.clear();
+          Object.assign(localStorage, stored);
+        },
+        { ...toStored(records), ...raw },
+      );
+      await page.goto(path);
+    },
+    stored: async (list) => storedList(await page.evaluate(() => ({ ...localStorage })), list),
+
+    async start(...choices) {
+      for (const choice of choices) await app.choose(choice);
+      await app.tap("Start");
+    },
+    async submit(text) {
+      await app.id("answer-input").fill(String(text));
+      await app.tap("Submit");
+    },
+    async currentQuestion() {
+      await app.id("answer-input").waitFor();
+      const prompt = await app.id("question").textContent();
+      return [...bank, ...(await app.stored("customQuestions"))].find(
+        (question) => question.prompt === prompt,
+      );
+    },
+    /** Answers one question for each entry, right or wrong, and moves on. */
+    async play(results) {
+      for (const isRight of results) {
+        await app.submit(answerOf(await app.currentQuestion()) + (isRight ? 0 : 700000));
+        await expect(app.id("verdict")).toContainText(isRight ? "✔" : "✘");
+        await app.tap("Next");
+      }
+    },
+
+    breakStorage: (isBroken = true) =>
+      page.evaluate((broken) => {
+        window.realSetItem ??= Storage.prototype.setItem;
+        const refuse = () => {
+          throw new Error("Storage is full");
+        };
+        Storage.prototype.setItem = broken ? refuse : window.realSetItem;
+      }, isBroken),
+  };
+  page.on("dialog", (dialog) => {
+    app.dialogs.push(dialog.message());
+    return app.acceptsDialogs ? dialog.accept() : dialog.dismiss();
+  });
+  return app;
+}
+
+/** Every test also fails on a console error or a request that leaves the app. */
+const test = base.extend({
+  expectedErrors: [null, { option: true }],
+  app: async ({ page, context, baseURL, expectedErrors }, run) => {
+    const faults = [];
+    context.on("weberror", (error) => faults.push(error.error().message));
+    context.on("console", (message) => {
+      if (["error", "warning"].includes(message.type())) faults.push(message.text());
+    });
+    context.on("request", (request) => {
+      const isOwnFile =
+        request.url().startsWith(baseURL) && !["fetch", "xhr"].includes(request.resourceType());
+      if (!isOwnFile) faults.push(`Request to ${request.url()}`);
+    });
+    await run(drive(page));
+    expect(faults.filter((fault) => !expectedErrors?.test(fault))).toEqual([]);
+  },
+});
+
+module.exports = { drive, expect, test };

@@ -1,0 +1,94 @@
+const { bank, customQuestion, history, mistakeOn } = require("../support/records");
+const { drive, expect, test } = require("./app");
+
+const OWN = customQuestion();
+const WITH_MISTAKE = { customQuestions: [OWN], mistakes: [mistakeOn(OWN)] };
+
+async function swipeLeft(app) {
+  const { x, y, width } = await app.id("mistake").boundingBox();
+  await app.page.mouse.move(x + width - 30, y + 60);
+  await app.page.mouse.down();
+  await app.page.mouse.move(x + 60, y + 60, { steps: 12 });
+  await app.page.mouse.up();
+}
+
+test("a swipe removes a mistake only after its confirmation", async ({ app, page }) => {
+  await app.open("/mistakes", WITH_MISTAKE);
+  const resting = await app.id("mistake").boundingBox();
+  app.acceptsDialogs = false;
+  await swipeLeft(app);
+  await expect.poll(() => app.dialogs).toEqual([expect.stringContaining("Remove this mistake?")]);
+  await expect.poll(() => app.id("mistake").boundingBox()).toEqual(resting);
+  await app.row("Show working");
+  await app.row("Hide working");
+
+  app.acceptsDialogs = true;
+  await swipeLeft(app);
+  await expect(app.text("No mistakes yet")).toBeVisible();
+  await page.reload();
+  await expect(app.text("No mistakes yet")).toBeVisible();
+});
+
+test("a row opens to the last wrong answer, its slip and the steps", async ({ app }) => {
+  await app.open("/mistakes", WITH_MISTAKE);
+  await app.text(OWN.prompt).click();
+  await expect(app.text("Last wrong answer: 15 km")).toBeVisible();
+  await expect(app.id("diagnosis")).toContainText("10 times too large");
+  await expect(app.id("step-4")).toContainText("Check this step");
+});
+
+test("filters combine, and Practise filtered takes the whole set", async ({ app }) => {
+  const banked = [bank[0], bank[1], ...bank.slice(-2)].map((question) => mistakeOn(question));
+  await app.open("/mistakes", { ...WITH_MISTAKE, mistakes: [...banked, mistakeOn(OWN)] });
+  await app.choose("Real distance");
+  await expect(app.id("mistake")).toHaveCount(3);
+  await app.choose("Bank");
+  await expect(app.id("mistake")).toHaveCount(2);
+  await app.tap("Practise filtered");
+  await expect(app.text("Question 1 of 2")).toBeVisible();
+});
+
+test("1,000 mistakes are counted on the tab but not all drawn", async ({ app, page }) => {
+  await app.open("/mistakes", history({ answers: 2000, mistakes: 1000 }));
+  await expect(page.getByRole("tab", { name: "Mistakes" })).toContainText("750");
+  const seen = new Set();
+  await app.id("mistake").first().hover();
+  await expect(async () => {
+    await page.mouse.wheel(0, 1500);
+    for (const row of await app.id("mistake").allTextContents()) seen.add(row);
+    expect(seen.size).toBeGreaterThan(100);
+  }).toPass({ intervals: [100] });
+  expect(await app.id("mistake").count()).toBeLessThan(50);
+});
+
+test("a failed write is shown on every screen, and the drill carries on", async ({ app }) => {
+  await app.open();
+  await app.start();
+  await app.breakStorage();
+  await app.play([false, true]);
+  await app.tap("Quit");
+  await app.tab("Stats");
+  await expect(app.text("Could not save — try again")).toBeVisible();
+  await expect(app.id("total-answered")).toHaveText("2");
+
+  await app.breakStorage(false);
+  await app.tap("Try again");
+  await expect(app.text("Could not save")).toHaveCount(0);
+  expect(await app.stored("attempts")).toHaveLength(2);
+  expect(await app.stored("mistakes")).toMatchObject([{ wrongCount: 1 }]);
+});
+
+test("two tabs keep each other's records", async ({ app, context }) => {
+  await app.open("/", { customQuestions: [OWN] });
+  const other = drive(await context.newPage());
+  await other.page.goto("/");
+  await app.start("My questions");
+  await other.start("My questions");
+  await app.play([false]);
+  await other.play([false]);
+  await app.tap("Back to Practice");
+  await app.tab("Mistakes");
+  await expect(app.id("mistake")).toContainText("Wrong 2 times");
+  expect(await app.stored("attempts")).toHaveLength(2);
+  expect(await app.stored("sessions")).toHaveLength(2);
+});
