@@ -55,7 +55,7 @@ export default function ConvertScreen() {
           <ResultCard {...result} />
         ) : (
           <AppText variant="hint" style={layout.centred}>
-            Fill in both boxes to see the result.
+            The result appears here as you type.
           </AppText>
         )}
       </Body>

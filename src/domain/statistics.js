@@ -2,7 +2,7 @@ import { isAfter } from "date-fns/isAfter";
 import { QUESTION_TYPES } from "./questionTypes";
 
 export const TARGET_PERCENT = 70;
-export const MIN_ATTEMPTS_TO_JUDGE = 5;
+const MIN_ATTEMPTS_TO_JUDGE = 5;
 const MOST_WEAK_TYPES = 2;
 
 /**

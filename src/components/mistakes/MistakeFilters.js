@@ -1,7 +1,7 @@
-import { View } from "react-native";
+import { StyleSheet, View } from "react-native";
 import { formatCount } from "@/domain/format";
 import { SOURCE_NAMES, UNKNOWN_NAMES } from "@/domain/questionTypes";
-import { layout } from "@/theme";
+import { space } from "@/theme";
 import { AppText } from "../AppText";
 import { Chips } from "../Choices";
 
@@ -17,7 +17,7 @@ const FILTERS = [
 
 export function MistakeFilters({ filter, onChange, matchCount }) {
   return (
-    <View style={layout.tight}>
+    <View style={styles.filters}>
       {FILTERS.map(([key, label, options]) => (
         <Chips
           key={key}
@@ -35,3 +35,5 @@ export function MistakeFilters({ filter, onChange, matchCount }) {
     </View>
   );
 }
+
+const styles = StyleSheet.create({ filters: { gap: space.sm } });

@@ -26,7 +26,7 @@ function skippedCause({ unit, step }) {
 function kilometreSlips({ unit, step }) {
   if (unit !== "km") return [];
   return [
-    { factor: 1000, cause: "You may have taken 1 km as 1000 cm, but it is 1000 m." },
+    { factor: 1000, cause: "You may have taken 1 km as 1000 cm." },
     {
       factor: 100,
       cause:
@@ -56,7 +56,7 @@ export function unitSlips(solution) {
       slipsOf(conversion).map(({ factor, cause }) => ({
         value: withFactor(solution.exact, conversion, factor),
         step: conversion.step,
-        cause: `${cause} ${formatUnitFact(conversion.unit)}.`,
+        cause: `${cause} Remember: ${formatUnitFact(conversion.unit)}.`,
       })),
     );
   return [
