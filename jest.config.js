@@ -13,13 +13,7 @@ const phone = (platform) => ({
     `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,
     "/node_modules/@react-native/babel-preset/",
   ],
-  moduleNameMapper: {
-    ...moduleNameMapper,
-    // The sources that Metro bundles. The prebuilt files hide their worklets from Babel.
-    "^react-native-gesture-handler$": "react-native-gesture-handler/src",
-    "^react-native-gesture-handler/(ReanimatedSwipeable)$":
-      "react-native-gesture-handler/src/components/$1",
-  },
+  moduleNameMapper,
 });
 
 module.exports = {

@@ -10,8 +10,16 @@ import { useStorage } from "@/hooks/useStorage";
 import "@/services/browserBack.service";
 import { deviceStorage } from "@/services/storage.service";
 import { createStore } from "@/store/createStore";
+import { launch } from "@/store/saving";
 
 const SCREEN_OPTIONS = { headerShown: false };
+
+// Reading begins before the first render ends, so Practice need not wait for an empty frame.
+function openStore() {
+  const store = createStore(deviceStorage);
+  store.dispatch(launch());
+  return store;
+}
 
 function RenderError({ retry }) {
   return (
@@ -64,7 +72,7 @@ function Screens() {
 }
 
 export default function RootLayout() {
-  const [store] = useState(() => createStore(deviceStorage));
+  const [store] = useState(openStore);
   return (
     <Provider store={store}>
       <Frame>

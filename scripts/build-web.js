@@ -17,9 +17,9 @@ function startApp(route, bundle) {
   const ending = route ? `${route}(/|/index.html)?$` : "/(index.html)?$";
   const end = location.pathname.search(ending);
   window.appFolder = location.pathname.slice(0, Math.max(end, 0));
-  if (location.pathname.endsWith("/index.html")) {
-    history.replaceState(null, "", `${window.appFolder}${route}/`);
-  }
+  // The front page goes straight to Practice, and saves the render that app/index.js would take.
+  if (end >= 0)
+    history.replaceState(null, "", window.appFolder + (route || "/practice") + location.search);
   const script = document.createElement("script");
   script.src = window.appFolder + bundle;
   document.head.append(script);

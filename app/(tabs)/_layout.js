@@ -1,6 +1,8 @@
+import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useSelector } from "react-redux";
 import { TabBar } from "@/components/shell/TabBar";
+import { TabScene } from "@/components/shell/TabScene";
 import { selectOpenMistakeCount } from "@/store/selectors";
 
 const SCREEN_OPTIONS = { headerShown: false };
@@ -22,9 +24,17 @@ function MainTabBar({ state, navigation }) {
   );
 }
 
+function Scene({ children }) {
+  return <TabScene isShown={useIsFocused()}>{children}</TabScene>;
+}
+
 export default function TabsLayout() {
   return (
-    <Tabs screenOptions={SCREEN_OPTIONS} tabBar={(props) => <MainTabBar {...props} />}>
+    <Tabs
+      screenOptions={SCREEN_OPTIONS}
+      screenLayout={({ children }) => <Scene>{children}</Scene>}
+      tabBar={(props) => <MainTabBar {...props} />}
+    >
       {/* The first route is where Android Back leads. */}
       <Tabs.Screen name="practice" />
     </Tabs>

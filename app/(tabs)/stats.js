@@ -1,5 +1,6 @@
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { EmptyState } from "@/components/EmptyState";
 import { Header } from "@/components/Header";
 import { Body, Screen } from "@/components/Screen";
@@ -62,8 +63,10 @@ export default function StatsScreen() {
               onPractise={(type) => start(startPractice({ type, source: "both", length }))}
             />
             <TypeAccuracy tally={tally} />
-            <RecentSessions sessions={recent} />
-            <Button kind="tinted" tone="wrong" title="Reset statistics" onPress={reset} />
+            <Deferred>
+              <RecentSessions sessions={recent} />
+              <Button kind="tinted" tone="wrong" title="Reset statistics" onPress={reset} />
+            </Deferred>
           </>
         )}
       </Body>

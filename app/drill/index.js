@@ -3,6 +3,7 @@ import { useEffect, useMemo, useRef } from "react";
 import { AppText, Heading } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
+import { Deferred } from "@/components/Deferred";
 import { QuestionCard } from "@/components/drill/QuestionCard";
 import { Verdict } from "@/components/drill/Verdict";
 import { Header } from "@/components/Header";
@@ -73,18 +74,20 @@ function Graded({ question, attempt, mistake, next }) {
       <Body>
         <Verdict review={review} mistakeNote={mistakeNote(mistake)} />
         <QuestionCard question={question} isAnswered />
-        <Card>
-          <Heading>Working</Heading>
-          <Working {...review} />
-        </Card>
-        <Button
-          kind="plain"
-          icon="flag-outline"
-          title="Report this question"
-          onPress={() =>
-            router.navigate({ pathname: "/feedback", params: { question: question.id } })
-          }
-        />
+        <Deferred>
+          <Card>
+            <Heading>Working</Heading>
+            <Working {...review} />
+          </Card>
+          <Button
+            kind="plain"
+            icon="flag-outline"
+            title="Report this question"
+            onPress={() =>
+              router.navigate({ pathname: "/feedback", params: { question: question.id } })
+            }
+          />
+        </Deferred>
       </Body>
       <Footer>
         <NextButton onPress={next} />

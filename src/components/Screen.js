@@ -10,7 +10,15 @@ export function Body(props) {
 }
 
 export function ListBody(props) {
-  return <FlatList {...scrolling} initialNumToRender={4} windowSize={5} {...props} />;
+  return (
+    <FlatList
+      {...scrolling}
+      initialNumToRender={3}
+      maxToRenderPerBatch={3}
+      windowSize={5}
+      {...props}
+    />
+  );
 }
 
 export function Footer({ children }) {

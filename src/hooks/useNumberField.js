@@ -10,14 +10,13 @@ const TYPING_PAUSE_MS = 1500;
  * A live field has no button to call it, so a pause or leaving the field counts instead.
  */
 export function useNumberField({ unit = null, wholeScale = false, isLive = false, initialValue }) {
-  const [decimalMark] = useState(deviceDecimalMark);
   const [text, setText] = useState(() =>
-    initialValue ? Decimal(initialValue).toFixed().replace(".", decimalMark) : "",
+    initialValue ? Decimal(initialValue).toFixed().replace(".", deviceDecimalMark()) : "",
   );
   const [isFinished, setIsFinished] = useState(false);
   const reading = useMemo(
-    () => readNumber(text, { unit, wholeScale, decimalMark }),
-    [text, unit, wholeScale, decimalMark],
+    () => readNumber(text, { unit, wholeScale, getDecimalMark: deviceDecimalMark }),
+    [text, unit, wholeScale],
   );
 
   const isAwaitingMore = isLive && reading.halfTyped;

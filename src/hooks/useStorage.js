@@ -8,14 +8,10 @@ import { damageAcknowledged } from "@/store/slices/storageSlice";
 
 SplashScreen.preventAutoHideAsync();
 
-/** Loads the records and reports on storage. For the root layout only. */
+/** Reports on storage. For the root layout only. */
 export function useStorage() {
   const dispatch = useDispatch();
   const status = useSelector(selectStorageStatus, shallowEqual);
-
-  useEffect(() => {
-    dispatch(launch());
-  }, [dispatch]);
 
   useEffect(() => {
     if (status.phase !== "loading") SplashScreen.hide();

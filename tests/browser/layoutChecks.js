@@ -21,7 +21,7 @@ exports.doubleText = () => {
   for (const { element } of fresh) element.dataset.doubled = "earlier";
 };
 
-/** Text that is cut off or overlaps other text, and controls smaller than a thumb. */
+/** Text that is cut off or overlaps other text, and controls too small or hidden but reachable. */
 exports.findLayoutFaults = () => {
   const isShown = (element) => element.checkVisibility() && !element.closest("[aria-hidden=true]");
   const scrollerOf = (element) => {
@@ -58,6 +58,10 @@ exports.findLayoutFaults = () => {
   for (const control of [...controls].filter(isShown)) {
     const { width, height } = control.getBoundingClientRect();
     if (Math.min(width, height) < 43.5) faults.push(`Small target: ${control.outerHTML}`);
+  }
+  for (const covered of document.querySelectorAll("[aria-hidden=true] :is(button, input)")) {
+    if (covered.checkVisibility({ visibilityProperty: true }))
+      faults.push(`Reachable: ${covered.outerHTML}`);
   }
   return faults;
 };

@@ -44,7 +44,7 @@ test.each(bank.map((question) => [question.id, question]))("%s is sound", (id, q
 
   const solution = solveQuestion(question);
   const answer = formatAnswer(solution);
-  const { value } = readNumber(answer, { unit: solution.unit, decimalMark: "." });
+  const { value } = readNumber(answer, { unit: solution.unit, getDecimalMark: () => "." });
   expect(value).toBe(answerOf(question));
   expect(String(value)).toMatch(/^\d+(\.\d\d?)?$/);
   expect(isCorrect(solution, value)).toBe(true);

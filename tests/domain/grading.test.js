@@ -70,7 +70,10 @@ test("the displayed answer to any custom question, typed back, is correct", () =
   fc.assert(
     fc.property(anyCustomQuestion, (question) => {
       const solution = solveQuestion(question);
-      const reading = readNumber(formatAnswer(solution), { unit: solution.unit, decimalMark: "." });
+      const reading = readNumber(formatAnswer(solution), {
+        unit: solution.unit,
+        getDecimalMark: () => ".",
+      });
       expect(isCorrect(solution, reading.value)).toBe(true);
     }),
     { numRuns: 1500 },

@@ -3,9 +3,9 @@ import { formatNumber, formatQuantity } from "@/domain/format";
 import { readNumber } from "@/domain/typing/readNumber";
 import { anyUnit, anyValue } from "../support/arbitraries";
 
-const KM = { unit: "km", decimalMark: "." };
-const SCALE = { unit: null, decimalMark: "." };
-const withComma = (field) => ({ ...field, decimalMark: "," });
+const KM = { unit: "km", getDecimalMark: () => "." };
+const SCALE = { unit: null, getDecimalMark: () => "." };
+const withComma = (field) => ({ ...field, getDecimalMark: () => "," });
 
 const rows = (table) => table.flatMap(([texts, result]) => texts.map((text) => [text, result]));
 
@@ -130,7 +130,7 @@ const anyMark = fc.constantFrom(".", ",", "٫");
 test("any printed number reads back to itself, or to a choice that holds it", () => {
   fc.assert(
     fc.property(anyValue, anyUnit, anyMark, (value, unit, decimalMark) => {
-      const read = (text) => readNumber(text, { unit, decimalMark });
+      const read = (text) => readNumber(text, { unit, getDecimalMark: () => decimalMark });
       for (const printed of [formatNumber(value), formatQuantity(value, unit)]) {
         const reading = read(printed);
         expect(reading.choices?.map(({ text }) => read(text).value) ?? [reading.value]).toContain(
@@ -138,7 +138,9 @@ test("any printed number reads back to itself, or to a choice that holds it", ()
         );
       }
       const scale = Math.ceil(value);
-      expect(readNumber(formatQuantity(scale), { unit: null, decimalMark }).value).toBe(scale);
+      expect(
+        readNumber(formatQuantity(scale), { unit: null, getDecimalMark: () => decimalMark }).value,
+      ).toBe(scale);
     }),
     { numRuns: 2000 },
   );
@@ -149,7 +151,10 @@ test("any text gives a value within the limits, or a reason", () => {
   const anyText = fc.oneof(nearlyNumbers, fc.string({ unit: "binary" }));
   fc.assert(
     fc.property(anyText, fc.option(anyUnit), anyMark, (text, unit, decimalMark) => {
-      const { status, value, message } = readNumber(text, { unit, decimalMark });
+      const { status, value, message } = readNumber(text, {
+        unit,
+        getDecimalMark: () => decimalMark,
+      });
       if (status === "read") expect(value >= 1e-6 && value <= 1e9).toBe(true);
       else expect(status === "blank" || message.length > 0).toBe(true);
     }),

@@ -129,7 +129,10 @@ test("Remove asks first", async () => {
   expect(screen.getByText("No mistakes yet — finish a drill to see them here.")).toBeOnTheScreen();
 });
 
-test.each(["/drill", "/drill/summary"])("%s with no session goes to Practice", async (path) => {
-  await openApp(path);
-  expect(screen).toHavePathname("/practice");
-});
+test.each(["/", "/drill", "/drill/summary"])(
+  "%s with no session goes to Practice",
+  async (path) => {
+    await openApp(path);
+    expect(screen).toHavePathname("/practice");
+  },
+);

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { memo, useCallback } from "react";
 import { View } from "react-native";
 import { formatCount, formatDay } from "@/domain/format";
 import { masteryProgress } from "@/domain/mistakes";
@@ -51,29 +51,31 @@ function Summary({ mistake, question }) {
 }
 
 export const MistakeCard = memo(function MistakeCard({ mistake, question, onRemove }) {
-  // A mouse drag ends in a click, which must not open the row.
-  const [isSwiping, setIsSwiping] = useState(false);
-  const remove = () => onRemove(question.id);
+  const remove = useCallback(() => onRemove(question.id), [onRemove, question.id]);
   return (
-    <SwipeToRemove onRemove={remove} onSwiping={setIsSwiping}>
-      <RecordCard
-        testID="mistake"
-        deleteTitle="Remove"
-        onDelete={remove}
-        foot={
-          <AppText variant="label" style={layout.shrink}>
-            {masteryProgress(mistake)}
-          </AppText>
-        }
-      >
-        <Expander
-          subject="working"
-          disabled={isSwiping}
-          summary={<Summary mistake={mistake} question={question} />}
+    <SwipeToRemove onRemove={remove}>
+      {(isSwiping) => (
+        <RecordCard
+          testID="mistake"
+          deleteTitle="Remove"
+          onDelete={remove}
+          foot={
+            <AppText variant="label" style={layout.shrink}>
+              {masteryProgress(mistake)}
+            </AppText>
+          }
         >
-          <Explanation mistake={mistake} question={question} />
-        </Expander>
-      </RecordCard>
+          <Expander
+            subject="working"
+
+            // A mouse drag ends in a click, which must not open the row.
+            disabled={isSwiping}
+            summary={<Summary mistake={mistake} question={question} />}
+          >
+            <Explanation mistake={mistake} question={question} />
+          </Expander>
+        </RecordCard>
+      )}
     </SwipeToRemove>
   );
 });

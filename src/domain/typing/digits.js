@@ -17,7 +17,7 @@ function splitAtDecimalMark(text) {
 }
 
 /** Every value that digits and marks can mean: none if malformed, two if ambiguous. */
-export function possibleValues(digitsAndMarks, { isScale, decimalMark }) {
+export function possibleValues(digitsAndMarks, { isScale, getDecimalMark }) {
   const text = digitsAndMarks.trim().replace(/ ?([.,٫']) ?/g, "$1");
   const [whole, fraction] = splitAtDecimalMark(text);
   const isWellFormed =
@@ -31,6 +31,6 @@ export function possibleValues(digitsAndMarks, { isScale, decimalMark }) {
   if (doubtfulMark && isScale) return [asGrouped];
   const isAmbiguous = isScale
     ? LOOSELY_GROUPED.test(text)
-    : doubtfulMark && doubtfulMark !== decimalMark;
+    : doubtfulMark && doubtfulMark !== getDecimalMark();
   return isAmbiguous ? [asDecimal, asGrouped] : [asDecimal];
 }

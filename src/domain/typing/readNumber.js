@@ -54,7 +54,7 @@ function limitError(value, { isNegative, wholeScale }) {
   return null;
 }
 
-function read(typed, { unit = null, wholeScale, decimalMark }) {
+function read(typed, { unit = null, wholeScale, getDecimalMark }) {
   let text = normalise(typed);
   if (!text) return { status: "blank" };
   text = text.replace(/^[=≈~+] ?/, "");
@@ -66,7 +66,7 @@ function read(typed, { unit = null, wholeScale, decimalMark }) {
     (/\d/.test(digits) ? suffixError(suffix, unit) : "That is not a number. Use digits.");
   if (wordingError) return refuse(wordingError);
 
-  const values = possibleValues(digits, { isScale: !unit, decimalMark });
+  const values = possibleValues(digits, { isScale: !unit, getDecimalMark });
   if (values.length === 0) {
     return refuse("Check the marks and spaces. Use one decimal mark, and group digits in threes.");
   }
@@ -77,7 +77,7 @@ function read(typed, { unit = null, wholeScale, decimalMark }) {
   if (values.length > 1) {
     const choices = values.map((choice) => ({
       label: formatQuantity(choice, unit),
-      text: choice.toFixed().replace(".", decimalMark),
+      text: choice.toFixed().replace(".", getDecimalMark()),
     }));
     return {
       status: "ambiguous",
@@ -106,7 +106,7 @@ function isHalfTyped(typed, field) {
  * Reads what was typed into a number field.
  *
  * field.unit is null for a scale. field.wholeScale also holds it to the limits of N.
- * field.decimalMark is the device's own mark.
+ * field.getDecimalMark gives the device's own mark. It is slow at first, and rarely needed.
  *
  * The status is "blank", "read" (value, readAs), "ambiguous" (message, choices)
  * or "refused" (message, halfTyped).
