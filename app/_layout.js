@@ -35,6 +35,20 @@ function RenderError({ retry }) {
   );
 }
 
+/** The last resort, for an error in a layout. Trying again starts the app afresh. */
+export function ErrorBoundary({ retry }) {
+  return (
+    <Frame>
+      <ProblemScreen
+        title="Something went wrong"
+        hint="Your saved records are still there."
+        action="Try again"
+        onAction={retry}
+      />
+    </Frame>
+  );
+}
+
 function Screens() {
   const storage = useStorage();
   if (storage.phase === "loading") return null;

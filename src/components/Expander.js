@@ -6,14 +6,14 @@ import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
 /** Shows its children once opened. A summary above the cue is part of the same target. */
-export function Expander({ subject, summary, disabled, children }) {
+export function Expander({ subject, summary, ignoresPress, children }) {
   const [isOpen, setIsOpen] = useState(false);
   return (
     <>
       <Touchable
         aria-expanded={isOpen}
-        disabled={disabled}
-        onPress={() => setIsOpen(!isOpen)}
+
+        onPress={() => ignoresPress || setIsOpen(!isOpen)}
         style={styles.target}
       >
         {summary}

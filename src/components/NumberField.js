@@ -1,3 +1,4 @@
+import { useRef } from "react";
 import { StyleSheet, View } from "react-native";
 import { UNITS } from "@/domain/units";
 import { layout, typography } from "@/theme";
@@ -26,12 +27,19 @@ function Readings({ message, choices, onChoose }) {
 }
 
 /** field comes from useNumberField. */
-export function NumberField({ field, ...props }) {
+export function NumberField({ field, ref, ...props }) {
+  const ownRef = useRef(null);
+  const input = ref ?? ownRef;
   const { text, setText, unit, reading, error } = field;
+  const choose = (choice) => {
+    setText(choice);
+    input.current.focus();
+  };
   return (
     <View style={layout.tight}>
       <TextField
         {...props}
+        ref={input}
         value={text}
         onChangeText={setText}
         onBlur={field.onBlur}
@@ -39,12 +47,13 @@ export function NumberField({ field, ...props }) {
         suffix={unit}
         error={error}
         hint={reading.readAs && `Read as ${reading.readAs}`}
+        isHintSpoken
         inputMode="decimal"
         returnKeyType="done"
         autoCorrect={false}
         style={styles.number}
       />
-      {reading.choices && <Readings {...reading} onChoose={setText} />}
+      {reading.choices && <Readings {...reading} onChoose={choose} />}
     </View>
   );
 }

@@ -13,7 +13,17 @@ function Affix({ text }) {
   );
 }
 
-export function TextField({ label, prefix, suffix, hint, error, onBlur, style, ...props }) {
+export function TextField({
+  label,
+  prefix,
+  suffix,
+  hint,
+  isHintSpoken,
+  error,
+  onBlur,
+  style,
+  ...props
+}) {
   const [isFocused, setIsFocused] = useState(false);
   return (
     <View style={layout.tight}>
@@ -36,7 +46,7 @@ export function TextField({ label, prefix, suffix, hint, error, onBlur, style, .
       </View>
       <FieldError message={error} />
       {hint && (
-        <AppText variant="hint" aria-live="polite">
+        <AppText variant="hint" aria-live={isHintSpoken ? "polite" : undefined}>
           {hint}
         </AppText>
       )}

@@ -1,4 +1,5 @@
 import { useState } from "react";
+import { Keyboard } from "react-native";
 import { useDispatch, useSelector } from "react-redux";
 import { feedbackError } from "@/domain/feedback";
 import { newId } from "@/store/newId";
@@ -30,6 +31,7 @@ export function useFeedbackForm(linkedId) {
   const { isSubmitted, markSubmitted } = useSaving(JSON.stringify(draft), () => {
     setDraft(newDraft());
     setOutcome("saved");
+    Keyboard.dismiss();
   });
   useLeaveGuard(text !== "" && !isSubmitted, DISCARD_DIALOG);
 

@@ -13,8 +13,9 @@ window.addEventListener("popstate", (event) => {
 });
 
 export function guardBrowserBack(path, dialog) {
-  guard = { path, dialog, isReturning: false };
+  const own = { path, dialog, isReturning: false };
+  guard = own;
   return () => {
-    guard = null;
+    if (guard === own) guard = null;
   };
 }

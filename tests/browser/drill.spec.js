@@ -90,6 +90,7 @@ test("typing is echoed, never guessed, and refusals record nothing", async ({ ap
   expect(await app.stored("attempts")).toEqual([]);
   await app.tap("1.5 km");
   await expect(app.id("answer-input")).toHaveValue("1.5");
+  await expect(app.id("answer-input")).toBeFocused();
   await app.id("answer-input").fill("١٫٥٠٥");
   await expect(app.text("Read as 1.505 km")).toBeVisible();
   await app.tap("Submit");

@@ -29,6 +29,31 @@ test("a swipe removes a mistake only after its confirmation", async ({ app, page
   await expect(app.text("No mistakes yet")).toBeVisible();
 });
 
+test.describe("with a finger", () => {
+  test.use({ hasTouch: true });
+
+  test("only a long swipe to the left asks to remove", async ({ app, page, context }) => {
+    await app.open("/mistakes", WITH_MISTAKE);
+    const { y } = await app.id("mistake").boundingBox();
+    const devtools = await context.newCDPSession(page);
+    async function drag(dx, dy) {
+      const touch = (type, ...touchPoints) =>
+        devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+      await touch("touchStart", { x: 250, y: y + 60 });
+      for (let step = 1; step <= 10; step += 1) {
+        await touch("touchMove", { x: 250 + (dx * step) / 10, y: y + 60 + (dy * step) / 10 });
+      }
+      await touch("touchEnd");
+      await page.waitForTimeout(300);
+    }
+    await drag(-40, 0);
+    await drag(-30, -150);
+    expect(app.dialogs).toEqual([]);
+    await drag(-200, 10);
+    await expect(app.text("No mistakes yet")).toBeVisible();
+  });
+});
+
 test("a row opens to the last wrong answer, its slip and the steps", async ({ app }) => {
   await app.open("/mistakes", WITH_MISTAKE);
   await app.text(OWN.prompt).click();

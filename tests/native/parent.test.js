@@ -2,6 +2,7 @@ import * as Localization from "expo-localization";
 import { act, fireEvent, screen } from "expo-router/testing-library";
 import { DeviceEventEmitter, Share } from "react-native";
 import * as statistics from "@/domain/statistics";
+import * as keyboard from "@/components/useIsKeyboardOpen";
 import { answerAlert, openApp, stored, tap, type } from "./phone";
 
 test("the converter follows the device's decimal mark, and shows its result over the keyboard", async () => {
@@ -64,5 +65,17 @@ test("a render error shows a plain screen with a way back", async () => {
   await tap("Back to Practice");
   await tap("Stats", "tab");
   expect(screen.getByTestId("total-answered")).toHaveTextContent("0");
+  console.error.mockClear();
+});
+
+test("an error in a layout can be retried", async () => {
+  console.error.mockImplementation(() => {});
+  const broken = jest.spyOn(keyboard, "useIsKeyboardOpen").mockImplementation(() => {
+    throw new Error("Broken");
+  });
+  await openApp();
+  broken.mockRestore();
+  await tap("Try again");
+  expect(screen.getByRole("button", { name: "Start" })).toBeOnTheScreen();
   console.error.mockClear();
 });

@@ -69,7 +69,7 @@ export const MistakeCard = memo(function MistakeCard({ mistake, question, onRemo
             subject="working"
 
             // A mouse drag ends in a click, which must not open the row.
-            disabled={isSwiping}
+            ignoresPress={isSwiping}
             summary={<Summary mistake={mistake} question={question} />}
           >
             <Explanation mistake={mistake} question={question} />

@@ -31,6 +31,7 @@ export const LISTS = {
     isValid: (session) =>
       isText(session.id) &&
       isDate(session.startedAt) &&
+      ["bank", "custom", "both", "mistakes"].includes(session.mode) &&
       ["active", "completed", "abandoned"].includes(session.status) &&
       (session.typeFilter === "mixed" || QUESTION_TYPES.includes(session.typeFilter)) &&
       [session.length, session.answeredCount, session.correctCount].every(isCount),
