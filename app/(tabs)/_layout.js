@@ -1,7 +1,7 @@
 import { useIsFocused } from "expo-router";
 import { Tabs } from "expo-router/js-tabs";
 import { useSelector } from "react-redux";
-import { TabBar } from "@/components/shell/TabBar";
+import { BottomTabs } from "@/components/shell/BottomTabs";
 import { TabScene } from "@/components/shell/TabScene";
 import { selectOpenMistakeCount } from "@/store/selectors";
 
@@ -10,7 +10,7 @@ const SCREEN_OPTIONS = { headerShown: false };
 function MainTabBar({ state, navigation }) {
   const openMistakes = useSelector(selectOpenMistakeCount);
   return (
-    <TabBar
+    <BottomTabs
       selected={state.routes[state.index].name}
       onSelect={navigation.navigate}
       tabs={[

@@ -3,9 +3,9 @@ import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Segments } from "@/components/Choices";
 import { PinnedResult } from "@/components/convert/PinnedResult";
-import { ResultCard } from "@/components/convert/ResultCard";
-import { FieldError } from "@/components/FieldError";
-import { Header } from "@/components/Header";
+import { ConversionCard } from "@/components/convert/ConversionCard";
+import { ErrorLine } from "@/components/ErrorLine";
+import { TitleBar } from "@/components/TitleBar";
 import { DistanceField, NumberField } from "@/components/NumberField";
 import { Body, Screen } from "@/components/Screen";
 import { useBarConverter, useNumericConverter } from "@/hooks/useConverter";
@@ -34,7 +34,7 @@ function BarFields({ segment, real, error }) {
     <Card>
       <DistanceField testID="segment-input" label="Bar segment length" field={segment} />
       <DistanceField testID="represents-input" label="Real distance it stands for" field={real} />
-      <FieldError message={error} />
+      <ErrorLine message={error} />
     </Card>
   );
 }
@@ -47,12 +47,12 @@ export default function ConvertScreen() {
 
   return (
     <Screen>
-      <Header title="Convert" />
+      <TitleBar title="Convert" />
       <Body>
         <Segments label="Kind of scale" options={MODES} value={mode} onChange={setMode} />
         {mode === "numeric" ? <NumericFields {...numeric} /> : <BarFields {...bar} />}
         {result ? (
-          <ResultCard {...result} />
+          <ConversionCard {...result} />
         ) : (
           <AppText variant="hint" style={layout.centred}>
             The result appears here as you type.

@@ -1,7 +1,7 @@
 import { useMemo, useState } from "react";
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Header } from "@/components/Header";
+import { EmptyNotice } from "@/components/EmptyNotice";
+import { TitleBar } from "@/components/TitleBar";
 import { MistakeCard } from "@/components/mistakes/MistakeCard";
 import { MistakeFilters } from "@/components/mistakes/MistakeFilters";
 import { Body, Footer, ListBody, Screen } from "@/components/Screen";
@@ -40,7 +40,7 @@ function MistakeList({ rows }) {
           <MistakeFilters filter={filter} onChange={setFilter} matchCount={shown.length} />
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyNotice
             icon="funnel-outline"
             title="No mistakes match these filters"
             hint="Choose another status, type or source."
@@ -63,12 +63,12 @@ export default function MistakesScreen() {
   const rows = useFocusedSelector(selectMistakeRows);
   return (
     <Screen>
-      <Header title="Mistakes" />
+      <TitleBar title="Mistakes" />
       {rows.length > 0 ? (
         <MistakeList rows={rows} />
       ) : (
         <Body>
-          <EmptyState
+          <EmptyNotice
             icon="book-outline"
             title="No mistakes yet — finish a drill to see them here."
             hint="Answer a mistake correctly twice in a row to master it."

@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { AppText, Heading } from "@/components/AppText";
 import { Card } from "@/components/Card";
-import { Header } from "@/components/Header";
+import { TitleBar } from "@/components/TitleBar";
 import { OptionCard } from "@/components/OptionCard";
 import { Body, Screen } from "@/components/Screen";
 
 export default function MoreScreen() {
   return (
     <Screen>
-      <Header title="More" />
+      <TitleBar title="More" />
       <Body>
         <OptionCard
           icon="create-outline"

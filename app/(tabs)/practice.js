@@ -2,10 +2,10 @@ import { useMemo, useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Segments } from "@/components/Choices";
-import { Header } from "@/components/Header";
+import { TitleBar } from "@/components/TitleBar";
 import { TypeCards } from "@/components/practice/TypeCards";
 import { Body, Footer, Screen } from "@/components/Screen";
-import { formatCount } from "@/domain/format";
+import { pluralise } from "@/domain/format";
 import { matchesKind, SOURCE_NAMES, TYPE_NAMES } from "@/domain/questionTypes";
 import { SESSION_LENGTHS } from "@/domain/session";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
@@ -27,7 +27,7 @@ function PoolNotice({ poolSize }) {
     <AppText variant="label" tone="warning" aria-live="polite" style={layout.centred}>
       {poolSize === 0
         ? "No questions of this type yet"
-        : `Only ${formatCount(poolSize, "question")} available, so the session will be shorter.`}
+        : `Only ${pluralise(poolSize, "question")} available, so the session will be shorter.`}
     </AppText>
   );
 }
@@ -45,7 +45,7 @@ export default function PracticeScreen() {
 
   return (
     <Screen>
-      <Header title="Practice" />
+      <TitleBar title="Practice" />
       <Body>
         <TypeCards value={type} onChange={setType} bankCounts={bankCounts} tally={tally} />
         <Segments

@@ -1,8 +1,8 @@
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Deferred } from "@/components/Deferred";
-import { EmptyState } from "@/components/EmptyState";
-import { Header } from "@/components/Header";
+import { EmptyNotice } from "@/components/EmptyNotice";
+import { TitleBar } from "@/components/TitleBar";
 import { Body, Screen } from "@/components/Screen";
 import { RecentSessions } from "@/components/stats/RecentSessions";
 import { TypeAccuracy } from "@/components/stats/TypeAccuracy";
@@ -47,11 +47,11 @@ export default function StatsScreen() {
 
   return (
     <Screen>
-      <Header title="Stats" />
+      <TitleBar title="Stats" />
       <Body>
         <Totals score={tally.mixed} completedCount={completedCount} />
         {tally.mixed.answered === 0 ? (
-          <EmptyState
+          <EmptyNotice
             icon="stats-chart-outline"
             title="No answers yet"
             hint="Start a drill on the Practice tab to see your progress here."

@@ -4,14 +4,14 @@ import { AppText, Heading } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Deferred } from "@/components/Deferred";
-import { QuestionCard } from "@/components/drill/QuestionCard";
+import { PromptCard } from "@/components/drill/PromptCard";
 import { Verdict } from "@/components/drill/Verdict";
-import { Header } from "@/components/Header";
+import { TitleBar } from "@/components/TitleBar";
 import { NumberField } from "@/components/NumberField";
-import { ProgressBar } from "@/components/ProgressBar";
+import { Meter } from "@/components/Meter";
 import { Body, Footer, Screen } from "@/components/Screen";
 import { Working } from "@/components/working/Working";
-import { formatCount } from "@/domain/format";
+import { pluralise } from "@/domain/format";
 import { mistakeNote } from "@/domain/mistakes";
 import { unitOfAnswer } from "@/domain/questionTypes";
 import { reviewAnswer } from "@/domain/teaching/review";
@@ -35,10 +35,10 @@ function Asking({ session, question, number, isShortPool, submit }) {
       <Body ref={body} onLayout={showField} onContentSizeChange={showField}>
         {isShortPool && number === 1 && (
           <AppText variant="label" tone="warning">
-            {`This session uses the whole pool: ${formatCount(session.length, "question")}.`}
+            {`This session uses the whole pool: ${pluralise(session.length, "question")}.`}
           </AppText>
         )}
-        <QuestionCard question={question}>
+        <PromptCard question={question}>
           <NumberField
             testID="answer-input"
             label="Your answer"
@@ -47,7 +47,7 @@ function Asking({ session, question, number, isShortPool, submit }) {
             blurOnSubmit={false}
             onSubmitEditing={isWaiting ? undefined : submitIfValid}
           />
-        </QuestionCard>
+        </PromptCard>
       </Body>
       <Footer>
         <Button title="Submit" waiting={isWaiting} onPress={submitIfValid} />
@@ -73,7 +73,7 @@ function Graded({ question, attempt, mistake, next }) {
     <>
       <Body>
         <Verdict review={review} mistakeNote={mistakeNote(mistake)} />
-        <QuestionCard question={question} isAnswered />
+        <PromptCard question={question} isAnswered />
         <Deferred>
           <Card>
             <Heading>Working</Heading>
@@ -102,16 +102,13 @@ export default function DrillScreen() {
   const { session, number, attempt } = drill;
   return (
     <Screen>
-      <Header
+      <TitleBar
         title={`Question ${number} of ${session.length}`}
         backLabel="Quit"
         backIcon="close"
         onBack={drill.quit}
       />
-      <ProgressBar
-        label="Session progress"
-        percent={(session.answeredCount / session.length) * 100}
-      />
+      <Meter label="Session progress" percent={(session.answeredCount / session.length) * 100} />
       {attempt ? <Graded {...drill} /> : <Asking key={number} {...drill} />}
     </Screen>
   );

@@ -3,7 +3,7 @@ import { Heading } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { ScoreCard } from "@/components/drill/ScoreCard";
 import { WrongItem } from "@/components/drill/WrongItem";
-import { Header } from "@/components/Header";
+import { TitleBar } from "@/components/TitleBar";
 import { Footer, ListBody, Screen } from "@/components/Screen";
 import { backToPractice } from "@/hooks/navigation";
 import { useSettled } from "@/hooks/useSettled";
@@ -32,7 +32,7 @@ export default function SummaryScreen() {
   const hasWrongItems = wrongItems.length > 0;
   return (
     <Screen>
-      <Header title="Session summary" />
+      <TitleBar title="Session summary" />
       <ListBody
         data={wrongItems}
         renderItem={({ item }) => <WrongItem {...item} />}

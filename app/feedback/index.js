@@ -5,11 +5,11 @@ import { useSelector } from "react-redux";
 import { Announced } from "@/components/Announced";
 import { AppText, Heading } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
+import { EmptyNotice } from "@/components/EmptyNotice";
 import { FeedbackCard } from "@/components/feedback/FeedbackCard";
 import { FeedbackForm } from "@/components/feedback/FeedbackForm";
 import { QuestionPicker } from "@/components/feedback/QuestionPicker";
-import { Header } from "@/components/Header";
+import { TitleBar } from "@/components/TitleBar";
 import { Footer, ListBody, Screen } from "@/components/Screen";
 import { goBackOr } from "@/hooks/navigation";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
@@ -41,14 +41,14 @@ export default function FeedbackScreen() {
     };
     return (
       <Screen>
-        <Header title="Link a question" onBack={() => setIsPicking(false)} />
+        <TitleBar title="Link a question" onBack={() => setIsPicking(false)} />
         <QuestionPicker questions={questions} onPick={pick} />
       </Screen>
     );
   }
   return (
     <Screen>
-      <Header title="Feedback" onBack={() => goBackOr("/more")} />
+      <TitleBar title="Feedback" onBack={() => goBackOr("/more")} />
       <ListBody
         data={rows}
         keyExtractor={({ entry }) => entry.id}
@@ -62,7 +62,7 @@ export default function FeedbackScreen() {
           </View>
         }
         ListEmptyComponent={
-          <EmptyState
+          <EmptyNotice
             icon="chatbubble-ellipses-outline"
             title="No feedback yet"
             hint="What you save stays on this device unless you share it."

@@ -4,17 +4,17 @@ import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Card, TintedBox } from "@/components/Card";
 import { Segments } from "@/components/Choices";
-import { FieldError } from "@/components/FieldError";
-import { Header } from "@/components/Header";
+import { ErrorLine } from "@/components/ErrorLine";
+import { TitleBar } from "@/components/TitleBar";
 import { DistanceField } from "@/components/NumberField";
 import { Body, Footer, Screen } from "@/components/Screen";
 import { TextField } from "@/components/TextField";
-import { QUESTION_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
+import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
 import { goBackOr } from "@/hooks/navigation";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
 import { useSettled } from "@/hooks/useSettled";
 
-const TYPE_OPTIONS = Object.fromEntries(QUESTION_TYPES.map((type) => [type, TYPE_NAMES[type]]));
+const TYPE_OPTIONS = Object.fromEntries(DRILL_TYPES.map((type) => [type, TYPE_NAMES[type]]));
 
 export default function QuestionEditorScreen() {
   const form = useQuestionForm(useLocalSearchParams().id);
@@ -28,7 +28,7 @@ export default function QuestionEditorScreen() {
 
   return (
     <Screen>
-      <Header
+      <TitleBar
         title={form.isNew ? "New question" : "Edit question"}
         onBack={() => goBackOr("/questions")}
       />
@@ -66,7 +66,7 @@ export default function QuestionEditorScreen() {
         </Card>
       </Body>
       <Footer>
-        <FieldError message={form.scaleError} />
+        <ErrorLine message={form.scaleError} />
         <Button title="Save" waiting={!isSettled} onPress={save} />
       </Footer>
     </Screen>

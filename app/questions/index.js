@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { Button } from "@/components/Button";
-import { EmptyState } from "@/components/EmptyState";
-import { Header } from "@/components/Header";
+import { EmptyNotice } from "@/components/EmptyNotice";
+import { TitleBar } from "@/components/TitleBar";
 import { CustomQuestionCard } from "@/components/questions/CustomQuestionCard";
 import { Footer, ListBody, Screen } from "@/components/Screen";
 import { goBackOr } from "@/hooks/navigation";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useSettled } from "@/hooks/useSettled";
-import { deleteQuestion } from "@/store/recordActions";
+import { deleteCustomQuestion } from "@/store/recordActions";
 import { selectNewestCustomQuestions } from "@/store/selectors";
 
 const DELETE_DIALOG = {
@@ -22,17 +22,17 @@ const edit = (id) => router.navigate({ pathname: "/questions/edit", params: { id
 export default function QuestionsScreen() {
   const questions = useFocusedSelector(selectNewestCustomQuestions);
   const isSettled = useSettled();
-  const remove = useConfirmedAction(deleteQuestion, DELETE_DIALOG);
+  const remove = useConfirmedAction(deleteCustomQuestion, DELETE_DIALOG);
   return (
     <Screen>
-      <Header title="My questions" onBack={() => goBackOr("/more")} />
+      <TitleBar title="My questions" onBack={() => goBackOr("/more")} />
       <ListBody
         data={questions}
         renderItem={({ item }) => (
           <CustomQuestionCard question={item} onEdit={edit} onDelete={remove} />
         )}
         ListEmptyComponent={
-          <EmptyState
+          <EmptyNotice
             icon="create-outline"
             title="No questions of your own yet"
             hint="Add one from a textbook, then choose My questions on the Practice tab."

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { StyleSheet, TextInput, View } from "react-native";
 import { colors, layout, radius, sizes, space, tones, typography } from "@/theme";
 import { AppText } from "./AppText";
-import { FieldError } from "./FieldError";
+import { ErrorLine } from "./ErrorLine";
 
 function Affix({ text }) {
   if (!text) return null;
@@ -44,7 +44,7 @@ export function TextField({
         />
         <Affix text={suffix} />
       </View>
-      <FieldError message={error} />
+      <ErrorLine message={error} />
       {hint && (
         <AppText variant="hint" aria-live={isHintSpoken ? "polite" : undefined}>
           {hint}

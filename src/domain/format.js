@@ -36,10 +36,9 @@ export const formatResult = (value, unit, shown = printable(value)) =>
 export const formatUnitFact = (unit) =>
   unit === "mm" ? "1 cm = 10 mm" : `1 ${unit} = ${formatQuantity(CM_PER_UNIT[unit], "cm")}`;
 
-export const formatCount = (count, noun) =>
-  `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
+export const pluralise = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 
-export function formatDuration(ms) {
+export function formatTimeTaken(ms) {
   const seconds = Math.round(ms / 1000);
   return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }

@@ -1,4 +1,4 @@
-export const QUESTION_TYPES = ["findScale", "findMap", "findReal"];
+export const DRILL_TYPES = ["findScale", "findMap", "findReal"];
 
 export const TYPE_NAMES = {
   findScale: "Find scale",

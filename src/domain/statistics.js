@@ -1,5 +1,5 @@
 import { isAfter } from "date-fns/isAfter";
-import { QUESTION_TYPES } from "./questionTypes";
+import { DRILL_TYPES } from "./questionTypes";
 
 export const TARGET_PERCENT = 70;
 const MIN_ATTEMPTS_TO_JUDGE = 5;
@@ -14,7 +14,7 @@ export function isSinceReset(record, time, resetId, statsResetAt) {
   return !statsResetAt || isAfter(time, statsResetAt);
 }
 
-const TALLY_KEYS = [...QUESTION_TYPES, "mixed"];
+const TALLY_KEYS = [...DRILL_TYPES, "mixed"];
 
 const emptyTally = () =>
   Object.fromEntries(TALLY_KEYS.map((key) => [key, { answered: 0, correct: 0 }]));
@@ -61,7 +61,7 @@ export const scoreOfSession = ({ answeredCount, correctCount }) => ({
 });
 
 export const findWeakTypes = (tally) =>
-  QUESTION_TYPES.map((type) => ({ type, ...tally[type] }))
+  DRILL_TYPES.map((type) => ({ type, ...tally[type] }))
     .filter((score) => score.answered >= MIN_ATTEMPTS_TO_JUDGE && isBelow(score, TARGET_PERCENT))
     .sort((a, b) => a.correct * b.answered - b.correct * a.answered || b.answered - a.answered)
     .slice(0, MOST_WEAK_TYPES);

@@ -24,7 +24,7 @@ export const saveQuestion = (id, fields) => (dispatch, getState) => {
   dispatch(commit(edits));
 };
 
-export const deleteQuestion = (id) =>
+export const deleteCustomQuestion = (id) =>
   commit([removeRecord("customQuestions", id), removeRecord("mistakes", id)]);
 
 export const saveFeedback = (entry) =>

@@ -1,7 +1,7 @@
 import { composeQuestion } from "@/domain/customQuestion";
 import { moveOn, startPractice, startRedo, submitAnswer } from "@/store/drillActions";
 import {
-  deleteQuestion,
+  deleteCustomQuestion,
   removeMistake,
   resetStatistics,
   saveQuestion,
@@ -96,7 +96,7 @@ test("editing and deleting a question keep its history", async () => {
   ]);
   expect(app.list("customQuestions")).toMatchObject([{ createdAt: customQuestion().createdAt }]);
 
-  await app.run(deleteQuestion("own"));
+  await app.run(deleteCustomQuestion("own"));
   expect([app.list("customQuestions"), app.list("mistakes")]).toEqual([[], []]);
   expect(app.select(selectTally).findReal).toEqual({ answered: 2, correct: 1 });
 });

@@ -1,4 +1,4 @@
-import { formatDuration } from "@/domain/format";
+import { formatTimeTaken } from "@/domain/format";
 import { accuracyPercent, scoreOfSession, TARGET_PERCENT } from "@/domain/statistics";
 import { layout } from "@/theme";
 import { AppText } from "../AppText";
@@ -25,7 +25,7 @@ export function ScoreCard({ session, durationMs }) {
       <StatTiles
         tiles={[
           { label: "Accuracy", value: `${percent}%`, tone },
-          { label: "Time taken", value: formatDuration(durationMs), tone: "primary" },
+          { label: "Time taken", value: formatTimeTaken(durationMs), tone: "primary" },
         ]}
       />
     </Card>

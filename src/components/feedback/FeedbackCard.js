@@ -7,7 +7,7 @@ import { layout } from "@/theme";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { Button } from "../Button";
-import { FieldError } from "../FieldError";
+import { ErrorLine } from "../ErrorLine";
 import { RecordCard } from "../RecordCard";
 
 const NO_SHARE_SHEET =
@@ -30,7 +30,7 @@ export const FeedbackCard = memo(function FeedbackCard({ entry, question, onShar
       {Boolean(entry.questionId) && (
         <AppText variant="hint" selectable>{`Question: ${promptOf(question)}`}</AppText>
       )}
-      <FieldError message={couldShare ? null : NO_SHARE_SHEET} />
+      <ErrorLine message={couldShare ? null : NO_SHARE_SHEET} />
     </RecordCard>
   );
 });

@@ -2,7 +2,7 @@ import { useState } from "react";
 import { searchQuestions } from "@/domain/feedback";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
-import { EmptyState } from "../EmptyState";
+import { EmptyNotice } from "../EmptyNotice";
 import { ListBody } from "../Screen";
 import { TextField } from "../TextField";
 import { Touchable } from "../Touchable";
@@ -16,7 +16,7 @@ export function QuestionPicker({ questions, onPick }) {
         <TextField label="Search the questions" value={search} onChangeText={setSearch} />
       }
       ListEmptyComponent={
-        <EmptyState
+        <EmptyNotice
           icon="search-outline"
           title="No question matches"
           hint="Try one word or number from the question."

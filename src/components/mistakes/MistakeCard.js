@@ -1,6 +1,6 @@
 import { memo, useCallback } from "react";
 import { View } from "react-native";
-import { formatCount, formatDay } from "@/domain/format";
+import { pluralise, formatDay } from "@/domain/format";
 import { masteryProgress } from "@/domain/mistakes";
 import { TYPE_NAMES } from "@/domain/questionTypes";
 import { formatAnswer, solveQuestion } from "@/domain/solve";
@@ -44,7 +44,7 @@ function Summary({ mistake, question }) {
       </View>
       <AppText variant="strong">{question.prompt}</AppText>
       <AppText variant="hint">
-        {`Wrong ${formatCount(mistake.wrongCount, "time")} · last tried ${formatDay(mistake.lastAttemptAt)}`}
+        {`Wrong ${pluralise(mistake.wrongCount, "time")} · last tried ${formatDay(mistake.lastAttemptAt)}`}
       </AppText>
     </>
   );

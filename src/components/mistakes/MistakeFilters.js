@@ -1,11 +1,11 @@
 import { StyleSheet, View } from "react-native";
-import { formatCount } from "@/domain/format";
+import { pluralise } from "@/domain/format";
 import { SOURCE_NAMES, UNKNOWN_NAMES } from "@/domain/questionTypes";
 import { space } from "@/theme";
 import { AppText } from "../AppText";
 import { Chips } from "../Choices";
 
-const FILTERS = [
+const FILTER_GROUPS = [
   ["status", "Status", { open: "Open", mastered: "Mastered", all: "Any status" }],
   ["type", "Type", { mixed: "All types", ...UNKNOWN_NAMES }],
   [
@@ -18,7 +18,7 @@ const FILTERS = [
 export function MistakeFilters({ filter, onChange, matchCount }) {
   return (
     <View style={styles.filters}>
-      {FILTERS.map(([key, label, options]) => (
+      {FILTER_GROUPS.map(([key, label, options]) => (
         <Chips
           key={key}
           label={label}
@@ -29,7 +29,7 @@ export function MistakeFilters({ filter, onChange, matchCount }) {
       ))}
       {matchCount > 0 && (
         <AppText variant="hint" aria-live="polite">
-          {`${formatCount(matchCount, "mistake")}, newest first`}
+          {`${pluralise(matchCount, "mistake")}, newest first`}
         </AppText>
       )}
     </View>

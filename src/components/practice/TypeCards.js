@@ -1,5 +1,5 @@
 import { StyleSheet, View } from "react-native";
-import { formatCount } from "@/domain/format";
+import { pluralise } from "@/domain/format";
 import { TYPE_NAMES } from "@/domain/questionTypes";
 import { accuracyPercent } from "@/domain/statistics";
 import { space } from "@/theme";
@@ -23,7 +23,7 @@ export function TypeCards({ value, onChange, bankCounts, tally }) {
             key={type}
             icon={ICONS[type]}
             title={name}
-            hint={`${formatCount(bankCounts[type], "question")} · ${accuracy}`}
+            hint={`${pluralise(bankCounts[type], "question")} · ${accuracy}`}
             isChosen={type === value}
             onPress={() => onChange(type)}
           />

@@ -1,16 +1,16 @@
 import { Button } from "../Button";
-import { EmptyState } from "../EmptyState";
-import { Header } from "../Header";
+import { EmptyNotice } from "../EmptyNotice";
+import { TitleBar } from "../TitleBar";
 import { Body, Screen } from "../Screen";
 
 export function ProblemScreen({ title, hint, action, onAction }) {
   return (
     <Screen>
-      <Header title="Map Scale Practice" />
+      <TitleBar title="Map Scale Practice" />
       <Body>
-        <EmptyState icon="compass-outline" title={title} hint={hint}>
+        <EmptyNotice icon="compass-outline" title={title} hint={hint}>
           <Button title={action} onPress={onAction} />
-        </EmptyState>
+        </EmptyNotice>
       </Body>
     </Screen>
   );

@@ -1,10 +1,10 @@
 import { View } from "react-native";
-import { QUESTION_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
+import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
 import { accuracyPercent, TARGET_PERCENT } from "@/domain/statistics";
 import { layout } from "@/theme";
 import { AppText, Heading } from "../AppText";
 import { Card } from "../Card";
-import { ProgressBar } from "../ProgressBar";
+import { Meter } from "../Meter";
 
 function TypeBar({ name, score }) {
   const percent = accuracyPercent(score);
@@ -16,7 +16,7 @@ function TypeBar({ name, score }) {
           {score.answered ? `${percent}% · ${score.correct} of ${score.answered}` : "not tried yet"}
         </AppText>
       </View>
-      <ProgressBar
+      <Meter
         label={`${name} accuracy`}
         percent={percent}
         target={TARGET_PERCENT}
@@ -30,7 +30,7 @@ export function TypeAccuracy({ tally }) {
   return (
     <Card>
       <Heading>Accuracy by type</Heading>
-      {QUESTION_TYPES.map((type) => (
+      {DRILL_TYPES.map((type) => (
         <TypeBar key={type} name={TYPE_NAMES[type]} score={tally[type]} />
       ))}
       <AppText variant="hint">{`The tick marks ${TARGET_PERCENT}%.`}</AppText>

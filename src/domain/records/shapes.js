@@ -1,5 +1,5 @@
 import { CATEGORY_NAMES } from "../feedback";
-import { QUESTION_TYPES } from "../questionTypes";
+import { DRILL_TYPES } from "../questionTypes";
 import { SESSION_LENGTHS } from "../session";
 import { UNITS } from "../units";
 
@@ -23,7 +23,7 @@ export const LISTS = {
       isText(attempt.questionId) &&
       isText(attempt.answeredAt) &&
       typeof attempt.correct === "boolean" &&
-      (isAbsent(attempt.type) || QUESTION_TYPES.includes(attempt.type)),
+      (isAbsent(attempt.type) || DRILL_TYPES.includes(attempt.type)),
   },
   sessions: {
     idField: "id",
@@ -33,7 +33,7 @@ export const LISTS = {
       isDate(session.startedAt) &&
       ["bank", "custom", "both", "mistakes"].includes(session.mode) &&
       ["active", "completed", "abandoned"].includes(session.status) &&
-      (session.typeFilter === "mixed" || QUESTION_TYPES.includes(session.typeFilter)) &&
+      (session.typeFilter === "mixed" || DRILL_TYPES.includes(session.typeFilter)) &&
       [session.length, session.answeredCount, session.correctCount].every(isCount),
   },
   mistakes: {
@@ -51,7 +51,7 @@ export const LISTS = {
     pageSize: 50,
     isValid: (question) =>
       question.source === "custom" &&
-      QUESTION_TYPES.includes(question.type) &&
+      DRILL_TYPES.includes(question.type) &&
       [question.id, question.prompt, question.note ?? ""].every(isText) &&
       [question.scaleDenominator, question.mapValue, question.realValue].every(isPositive) &&
       [question.mapUnit, question.realUnit, question.answerUnit].every((unit) =>

@@ -2,7 +2,7 @@ import { StyleSheet, View } from "react-native";
 import { colors, sizes, space, tones } from "@/theme";
 
 /** With a target, it is drawn as a rounded gauge with a tick at that percentage. */
-export function ProgressBar({ label, percent, target, tone = "primary" }) {
+export function Meter({ label, percent, target, tone = "primary" }) {
   const shape = target ? styles.gauge : styles.strip;
   return (
     <View

@@ -3,7 +3,7 @@ import { colors, layout, sizes, space } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-export function EmptyState({ icon, title, hint, children }) {
+export function EmptyNotice({ icon, title, hint, children }) {
   return (
     <View style={styles.empty}>
       <Icon name={icon} color={colors.outline} size={sizes.largeIcon} />

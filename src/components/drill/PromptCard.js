@@ -4,7 +4,7 @@ import { Badge } from "../Badge";
 import { Card } from "../Card";
 import { BarScale } from "../working/BarScale";
 
-export function QuestionCard({ question, isAnswered = false, children }) {
+export function PromptCard({ question, isAnswered = false, children }) {
   return (
     <Card>
       <Badge>{TYPE_NAMES[question.type]}</Badge>

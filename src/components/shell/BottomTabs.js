@@ -31,7 +31,7 @@ function Tab({ title, icon, count, isSelected, onPress }) {
 }
 
 /** Unlike the router's own bar, this one wraps where large text would be cut short. */
-export function TabBar({ tabs, selected, onSelect }) {
+export function BottomTabs({ tabs, selected, onSelect }) {
   if (useIsKeyboardOpen()) return null;
   return (
     <View role="tablist" style={styles.bar}>

@@ -4,7 +4,7 @@ import { Heading } from "./AppText";
 import { IconTile } from "./IconTile";
 import { Touchable } from "./Touchable";
 
-export function Header({ title, onBack, backLabel = "Back", backIcon = "arrow-back" }) {
+export function TitleBar({ title, onBack, backLabel = "Back", backIcon = "arrow-back" }) {
   return (
     <View style={styles.header}>
       <View style={styles.content}>

@@ -3,7 +3,7 @@ import { Announced } from "./Announced";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 
-export function FieldError({ message }) {
+export function ErrorLine({ message }) {
   if (!message) return null;
   return (
     <Announced message={message} style={layout.row}>

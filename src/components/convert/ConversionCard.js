@@ -7,7 +7,7 @@ import { Card } from "../Card";
 import { Expander } from "../Expander";
 import { Steps } from "../working/Steps";
 
-export function ResultCard({ solution, alsoWrittenAs }) {
+export function ConversionCard({ solution, alsoWrittenAs }) {
   return (
     <Card>
       <View testID="convert-result" aria-live="polite" style={layout.tight}>
