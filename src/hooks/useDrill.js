@@ -20,7 +20,7 @@ export function useDrill() {
   const isActive = session?.status === "active";
   const [sessionId] = useState(isActive ? session.id : null);
 
-  useLeaveGuard(isActive, QUIT_DIALOG);
+  useLeaveGuard(isActive, QUIT_DIALOG, "/feedback");
   useEffect(() => {
     if (!sessionId) backToPractice();
     // However the screen goes, the session cannot be carried on.

@@ -4,8 +4,11 @@ import { useEffect } from "react";
 import { guardBrowserBack } from "@/services/browserBack.service";
 import { askToConfirm } from "@/services/confirm.service";
 
-/** Asks before the screen is left, whether by a button, by Back or by the iOS swipe. */
-export function useLeaveGuard(shouldAsk, dialog) {
+/**
+ * Asks before the screen is left, whether by a button, by Back or by the iOS swipe.
+ * childPath names a screen that opens on top, which a browser's Forward may lead to.
+ */
+export function useLeaveGuard(shouldAsk, dialog, childPath) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const path = usePathname();
@@ -15,7 +18,8 @@ export function useLeaveGuard(shouldAsk, dialog) {
     if (action.type === "RESET" || (await askToConfirm(dialog))) navigation.dispatch(action);
   });
   useEffect(
-    () => (shouldAsk && isFocused ? guardBrowserBack(path, dialog) : undefined),
-    [shouldAsk, isFocused, path, dialog],
+    () =>
+      shouldAsk && isFocused ? guardBrowserBack([path, childPath ?? path], dialog) : undefined,
+    [shouldAsk, isFocused, path, childPath, dialog],
   );
 }

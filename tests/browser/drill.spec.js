@@ -147,6 +147,10 @@ test("a graded question can be reported without leaving the drill", async ({ app
   await app.tap("Save");
   await expect(app.id("feedback-entry")).toContainText(prompt);
   await app.tap("Back");
+  await expect(page).toHaveURL("/drill");
+  await page.goForward();
+  await expect(app.id("feedback-entry")).toBeVisible();
+  await page.goBack();
   await app.tap("Next");
   await expect(app.text("Question 2 of 10")).toBeVisible();
   expect(app.dialogs).toEqual([]);
