@@ -5,17 +5,30 @@ export function Screen({ children }) {
   return <View style={styles.screen}>{children}</View>;
 }
 
+// Without "handled", the first tap with the keyboard open would only close the keyboard.
 export function Body(props) {
-  return <ScrollView {...scrolling} {...props} />;
+  return (
+    <ScrollView
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={[styles.content, layout.stack]}
+      {...props}
+    />
+  );
 }
+
+// A list measures its rows to know which to draw, and would miss a flex gap.
+const RowGap = () => <View style={styles.rowGap} />;
 
 export function ListBody(props) {
   return (
     <FlatList
-      {...scrolling}
+      keyboardShouldPersistTaps="handled"
+      contentContainerStyle={styles.content}
+      ItemSeparatorComponent={RowGap}
+      ListHeaderComponentStyle={styles.listHeader}
       initialNumToRender={3}
-      maxToRenderPerBatch={3}
-      windowSize={5}
+      maxToRenderPerBatch={5}
+      windowSize={7}
       {...props}
     />
   );
@@ -31,7 +44,9 @@ export function Footer({ children }) {
 
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
-  content: { ...layout.column, ...layout.stack, padding: space.lg },
+  content: { ...layout.column, padding: space.lg },
+  rowGap: { height: space.md },
+  listHeader: { paddingBottom: space.md },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
   footerContent: {
     ...layout.column,
@@ -40,6 +55,3 @@ const styles = StyleSheet.create({
     paddingVertical: space.md,
   },
 });
-
-// Without this, the first tap with the keyboard open would only close the keyboard.
-const scrolling = { contentContainerStyle: styles.content, keyboardShouldPersistTaps: "handled" };
