@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useDeferredValue, useMemo, useState } from "react";
 import { Button } from "@/components/Button";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { TitleBar } from "@/components/TitleBar";
@@ -27,13 +27,15 @@ function MistakeList({ rows }) {
     () => rows.filter((row) => matchesMistakeFilter(row, filter)),
     [rows, filter],
   );
+  // A chip answers at once, and its rows follow without blocking the next tap.
+  const drawn = useDeferredValue(shown);
   const remove = useConfirmedAction(removeMistake, REMOVE_DIALOG);
   const start = useStartDrill();
 
   return (
     <>
       <ListBody
-        data={shown}
+        data={drawn}
         keyExtractor={idOfRow}
         renderItem={({ item }) => <MistakeCard {...item} onRemove={remove} />}
         ListHeaderComponent={
