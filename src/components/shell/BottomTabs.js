@@ -63,7 +63,7 @@ const styles = StyleSheet.create({
     padding: space.xs,
     gap: space.xxs,
   },
-  icon: { paddingHorizontal: space.lg, paddingVertical: space.xxs, borderRadius: radius.pill },
+  icon: { paddingHorizontal: space.md, paddingVertical: space.xxs, borderRadius: radius.pill },
   selected: { backgroundColor: tones.primary.tint },
   count: {
     position: "absolute",
