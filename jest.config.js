@@ -8,7 +8,6 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/native/*.test.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/native/setup.js"],
-  resolver: "react-native-worklets/jest/resolver.js",
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,
     "/node_modules/@react-native/babel-preset/",

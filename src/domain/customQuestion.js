@@ -23,7 +23,10 @@ function writePrompt({ type, scaleDenominator, mapValue, mapUnit, realValue, rea
   }[type];
 }
 
-/** Gives { fields } of a question that drills fairly, or { error }. */
+/**
+ * Gives { fields } of a question that drills fairly, or { error }. Either comes with the
+ * derived scale, unless that is out of range.
+ */
 export function composeQuestion(typed) {
   const { solution: derived, error } = deriveScale(typed);
   if (error) return { error };
@@ -38,6 +41,7 @@ export function composeQuestion(typed) {
   const answers = [fields[TYPED_ANSWER_FIELDS[fields.type]], solution.shown];
   if (!answers.every((answer) => isCorrect(solution, answer))) {
     return {
+      derived,
       error:
         `These distances give ${formatResult(derived.exact)}. A scale needs a whole number, and ` +
         `rounding it to ${formatQuantity(derived.shown)} would mark the right answer wrong. ` +
@@ -46,10 +50,11 @@ export function composeQuestion(typed) {
   }
   if (solution.shown.gt(MAX_VALUE)) {
     return {
+      derived,
       error: `The answer would be over ${formatNumber(MAX_VALUE)}. Choose a larger unit for it.`,
     };
   }
-  return { fields: { ...fields, prompt: writePrompt(fields) } };
+  return { derived, fields: { ...fields, prompt: writePrompt(fields) } };
 }
 
 export const changesTheAnswer = (before, after) =>

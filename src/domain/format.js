@@ -33,6 +33,10 @@ export const formatQuantity = (value, unit) =>
 export const formatResult = (value, unit, shown = printable(value)) =>
   `${shown.eq(value) ? "" : "≈ "}${formatQuantity(shown, unit)}`;
 
+/** A value as text for a number field, which reads it back unchanged on this device. */
+export const formatForTyping = (value, decimalMark) =>
+  Decimal(value).toFixed().replace(".", decimalMark);
+
 export const formatUnitFact = (unit) =>
   unit === "mm" ? "1 cm = 10 mm" : `1 ${unit} = ${formatQuantity(CM_PER_UNIT[unit], "cm")}`;
 

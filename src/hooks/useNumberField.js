@@ -1,5 +1,5 @@
 import { useEffect, useMemo, useState } from "react";
-import { Decimal } from "@/domain/decimal";
+import { formatForTyping } from "@/domain/format";
 import { readNumber } from "@/domain/typing/readNumber";
 import { deviceDecimalMark } from "@/services/locale.service";
 
@@ -11,7 +11,7 @@ const TYPING_PAUSE_MS = 1500;
  */
 export function useNumberField({ unit = null, wholeScale = false, isLive = false, initialValue }) {
   const [text, setText] = useState(() =>
-    initialValue ? Decimal(initialValue).toFixed().replace(".", deviceDecimalMark()) : "",
+    initialValue ? formatForTyping(initialValue, deviceDecimalMark()) : "",
   );
   const [isFinished, setIsFinished] = useState(false);
   const reading = useMemo(

@@ -1,6 +1,5 @@
 import { useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { deriveScale } from "@/domain/converter";
 import { composeQuestion } from "@/domain/customQuestion";
 import { lengthError, MAX_NOTE_LENGTH } from "@/domain/limits";
 import { formatAnswer } from "@/domain/solve";
@@ -38,7 +37,6 @@ export function useQuestionForm(questionId) {
   useLeaveGuard(content !== initialContent && !isSubmitted, DISCARD_DIALOG);
 
   const distances = distancesOf(map, real);
-  const derived = distances && deriveScale(distances);
   const composed = distances && composeQuestion({ type, ...distances });
   const noteError = lengthError(note, MAX_NOTE_LENGTH);
 
@@ -51,7 +49,7 @@ export function useQuestionForm(questionId) {
     note,
     setNote,
     noteError,
-    scale: derived?.solution && formatAnswer(derived.solution),
+    scale: composed?.derived && formatAnswer(composed.derived),
     prompt: composed?.fields?.prompt,
     scaleError: hasTriedSaving ? composed?.error : null,
     /** Gives the name of the field that blocks the save, or null. */

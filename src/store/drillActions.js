@@ -5,6 +5,7 @@ import { changeSettings, putRecord } from "@/domain/records/edits";
 import { DOUBLE_TAP_MS, drawQuestions, endSession, sessionAfter } from "@/domain/session";
 import { solveQuestion } from "@/domain/solve";
 import { newId } from "./newId";
+import { now } from "./now";
 import { commit } from "./saving";
 import {
   selectDrill,
@@ -15,8 +16,6 @@ import {
   selectResetId,
 } from "./selectors";
 import { answerGraded, drillAbandoned, drillStarted, nextQuestionShown } from "./slices/drillSlice";
-
-const now = () => new Date().toISOString();
 
 /** True if a session began. It is stored with its first answer. */
 const startSession =

@@ -1,8 +1,5 @@
-const { customQuestion, history, mistakeOn } = require("../support/records");
+const { history, OWN, WITH_MISTAKE } = require("../support/records");
 const { expect, test } = require("./app");
-
-const OWN = customQuestion();
-const WITH_MISTAKE = { customQuestions: [OWN], mistakes: [mistakeOn(OWN)] };
 
 async function expectFiveSteps(app) {
   const titles = [

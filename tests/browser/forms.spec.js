@@ -1,7 +1,6 @@
-const { customQuestion, mistakeOn } = require("../support/records");
+const { mistakeOn, OWN, WITH_MISTAKE } = require("../support/records");
 const { expect, test } = require("./app");
 
-const OWN = customQuestion();
 const MARKUP = '<b onclick="x">"bold"</b> 😀 ${1}';
 
 async function fillEditor(app, map, real) {
@@ -97,7 +96,7 @@ test("an edited question no longer explains its old wrong answer", async ({ app,
 
 test("feedback keeps its text as typed, and names a deleted question", async ({ app, page }) => {
   const text = page.getByLabel("Your feedback");
-  await app.open("/feedback", { customQuestions: [OWN], mistakes: [mistakeOn(OWN)] });
+  await app.open("/feedback", WITH_MISTAKE);
   for (const [typed, cause] of [
     ["  \n ", "Write your feedback first"],
     ["x".repeat(1001), "The limit is 1000"],

@@ -1,8 +1,5 @@
-const { bank, customQuestion, history, mistakeOn } = require("../support/records");
+const { bank, history, mistakeOn, OWN, WITH_MISTAKE } = require("../support/records");
 const { drive, expect, test } = require("./app");
-
-const OWN = customQuestion();
-const WITH_MISTAKE = { customQuestions: [OWN], mistakes: [mistakeOn(OWN)] };
 
 async function swipeLeft(app) {
   const { x, y, width } = await app.id("mistake").boundingBox();

@@ -58,6 +58,9 @@ const mistakeOn = (question, fields = {}) => ({
   ...fields,
 });
 
+const OWN = customQuestion();
+const WITH_MISTAKE = { customQuestions: [OWN], mistakes: [mistakeOn(OWN)] };
+
 /** Whole sessions of ten answers. Mistakes beyond the bank's size are on custom questions. */
 function history({ answers, mistakes = 0, seed = 1 }) {
   const random = seededRandom(seed);
@@ -138,7 +141,9 @@ module.exports = {
   customQuestion,
   history,
   mistakeOn,
+  OWN,
   PREFIX,
   storedList,
   toStored,
+  WITH_MISTAKE,
 };

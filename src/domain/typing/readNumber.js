@@ -1,5 +1,5 @@
 import { decimalPlaces } from "../decimal";
-import { formatNumber, formatQuantity } from "../format";
+import { formatForTyping, formatNumber, formatQuantity } from "../format";
 import { MAX_DECIMALS, MAX_NUMBER_LENGTH, MAX_SCALE, MAX_VALUE } from "../limits";
 import { possibleValues } from "./digits";
 import { normalise } from "./normalise";
@@ -77,7 +77,7 @@ function read(typed, { unit = null, wholeScale, getDecimalMark }) {
   if (values.length > 1) {
     const choices = values.map((choice) => ({
       label: formatQuantity(choice, unit),
-      text: choice.toFixed().replace(".", getDecimalMark()),
+      text: formatForTyping(choice, getDecimalMark()),
     }));
     return {
       status: "ambiguous",
