@@ -1,6 +1,6 @@
 const { launchOptions } = require("./tests/support/chromium");
 
-const PORT = 4173;
+const PORT = Number(process.env.PORT ?? 4173);
 
 module.exports = {
   testDir: "tests/browser",

@@ -1,5 +1,5 @@
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
-import { backToPractice } from "@/hooks/navigation";
+import { backToPractice } from "@/services/navigation.service";
 
 export default function NotFoundScreen() {
   return (

@@ -4,7 +4,7 @@ import { Provider } from "react-redux";
 import { Banner } from "@/components/shell/Banner";
 import { Frame } from "@/components/shell/Frame";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
-import { backToPractice } from "@/hooks/navigation";
+import { backToPractice } from "@/services/navigation.service";
 import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
 import "@/services/browserBack.service";

@@ -5,7 +5,7 @@ import { ScoreCard } from "@/components/drill/ScoreCard";
 import { WrongItem } from "@/components/drill/WrongItem";
 import { TitleBar } from "@/components/TitleBar";
 import { Footer, ListBody, Screen } from "@/components/Screen";
-import { backToPractice } from "@/hooks/navigation";
+import { backToPractice } from "@/services/navigation.service";
 import { useSettled } from "@/hooks/useSettled";
 import { useSummary } from "@/hooks/useSummary";
 import { layout } from "@/theme";

@@ -11,7 +11,7 @@ import { FeedbackForm } from "@/components/feedback/FeedbackForm";
 import { QuestionPicker } from "@/components/feedback/QuestionPicker";
 import { TitleBar } from "@/components/TitleBar";
 import { Footer, ListBody, Screen } from "@/components/Screen";
-import { goBackOr } from "@/hooks/navigation";
+import { goBackOr } from "@/services/navigation.service";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFeedbackForm } from "@/hooks/useFeedbackForm";
 import { openShareSheet } from "@/services/share.service";

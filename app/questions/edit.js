@@ -10,7 +10,7 @@ import { DistanceField } from "@/components/NumberField";
 import { Body, Footer, Screen } from "@/components/Screen";
 import { TextField } from "@/components/TextField";
 import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
-import { goBackOr } from "@/hooks/navigation";
+import { goBackOr } from "@/services/navigation.service";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
 import { useSettled } from "@/hooks/useSettled";
 

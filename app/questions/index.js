@@ -4,7 +4,7 @@ import { EmptyNotice } from "@/components/EmptyNotice";
 import { TitleBar } from "@/components/TitleBar";
 import { CustomQuestionCard } from "@/components/questions/CustomQuestionCard";
 import { Footer, ListBody, Screen } from "@/components/Screen";
-import { goBackOr } from "@/hooks/navigation";
+import { goBackOr } from "@/services/navigation.service";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useSettled } from "@/hooks/useSettled";

@@ -37,7 +37,7 @@ export function solve(problem) {
 /** As solve, but the answer shown is one that a pupil is allowed to type. */
 export function solveQuestion(question) {
   const solution = solve(question);
-  return { ...solution, shown: solution.shown.round(MAX_DECIMALS) };
+  return { ...solution, shown: solution.shown.round(question.answerDecimals ?? MAX_DECIMALS) };
 }
 
 export const formatAnswer = ({ exact, unit, shown }) => formatResult(exact, unit, shown);

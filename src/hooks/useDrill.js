@@ -4,7 +4,7 @@ import { useDispatch, useSelector } from "react-redux";
 import { abandonSession, moveOn, submitAnswer } from "@/store/drillActions";
 import { selectCurrentMistake, selectDrill } from "@/store/selectors";
 import { useLeaveGuard } from "./useLeaveGuard";
-import { backToPractice, goBackOr } from "./navigation";
+import { backToPractice, goBackOr } from "@/services/navigation.service";
 
 const QUIT_DIALOG = {
   title: "Quit this session?",

@@ -6,7 +6,7 @@ import { formatAnswer } from "@/domain/solve";
 import { newId } from "@/store/newId";
 import { saveQuestion } from "@/store/recordActions";
 import { selectQuestionsById } from "@/store/selectors";
-import { goBackOr } from "./navigation";
+import { goBackOr } from "@/services/navigation.service";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { distancesOf, useDistanceField } from "./useNumberField";
 import { useSaving } from "./useSaving";

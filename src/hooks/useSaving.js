@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { useSelector } from "react-redux";
-import { selectIsAllSaved } from "@/store/selectors";
+import { selectIsAllSaved } from "@/store/slices/storageSlice";
 
 /**
  * Holds a form open until its record is in storage, however many tries that takes.

@@ -3,8 +3,7 @@ import { useEffect } from "react";
 import { shallowEqual, useDispatch, useSelector } from "react-redux";
 import { watchOtherTabs } from "@/services/otherTabs.service";
 import { launch, readStorage, writeUnsaved } from "@/store/saving";
-import { selectStorageStatus } from "@/store/selectors";
-import { damageAcknowledged } from "@/store/slices/storageSlice";
+import { damageAcknowledged, selectStorageStatus } from "@/store/slices/storageSlice";
 
 SplashScreen.preventAutoHideAsync();
 

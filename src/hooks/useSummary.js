@@ -3,7 +3,7 @@ import { useEffect, useState } from "react";
 import { useSelector, useStore } from "react-redux";
 import { startRedo } from "@/store/drillActions";
 import { selectDrill, selectQuestionsById } from "@/store/selectors";
-import { backToPractice } from "./navigation";
+import { backToPractice } from "@/services/navigation.service";
 import { useStartDrill } from "./useStartDrill";
 
 /** The session just completed, or null where there is none. */

@@ -16,12 +16,6 @@ export const selectMistakes = flatList("mistakes");
 const selectCustomQuestions = flatList("customQuestions");
 const selectFeedback = flatList("feedback");
 
-export const selectStorageStatus = ({ storage: { phase, writeFailed, foundDamage } }) => ({
-  phase,
-  writeFailed,
-  foundDamage,
-});
-export const selectIsAllSaved = (state) => state.storage.unsaved.length === 0;
 export const selectDrill = (state) => state.drill;
 export const selectResetId = (state) => state.records.settings.resetId;
 const selectResetAt = (state) => state.records.settings.statsResetAt;

@@ -1,5 +1,5 @@
 const { expect, test: base } = require("@playwright/test");
-const { answerOf, bank, storedList, toStored } = require("../support/records");
+const { answerOf, bank, storedList, toStored, withPrompt } = require("../support/records");
 
 /** The app as a user meets it: by roles, names and what is on screen. */
 function drive(page) {
@@ -47,9 +47,7 @@ function drive(page) {
     async currentQuestion() {
       await app.id("answer-input").waitFor();
       const prompt = await app.id("question").textContent();
-      return [...bank, ...(await app.stored("customQuestions"))].find(
-        (question) => question.prompt === prompt,
-      );
+      return withPrompt([...bank, ...(await app.stored("customQuestions"))], prompt);
     },
     /** Answers one question for each entry, right or wrong, and moves on. */
     async play(results) {

@@ -1,7 +1,7 @@
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { Alert } from "react-native";
 import { memoryStorage } from "../support/memoryStorage";
-import { answerOf, bank, storedList, toStored } from "../support/records";
+import { answerOf, bank, storedList, toStored, withPrompt } from "../support/records";
 
 export const wait = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -46,5 +46,5 @@ export async function submit(text) {
 
 export function rightAnswer() {
   const prompt = screen.getByTestId("question").props.children;
-  return answerOf(bank.find((question) => question.prompt === prompt));
+  return answerOf(withPrompt(bank, prompt));
 }

@@ -20,6 +20,12 @@ const timeOf = (index) => new Date(START + index * 600000).toISOString();
 const answerOf = ({ type, scaleDenominator, mapValue, realValue }) =>
   ({ findScale: scaleDenominator, findMap: mapValue, findReal: realValue })[type];
 
+/** The screen joins a number to its unit with a no-break space. */
+const spaced = (text) => text.replace(/\s/g, " ");
+
+const withPrompt = (questions, prompt) =>
+  questions.find((question) => spaced(question.prompt) === spaced(prompt));
+
 function customQuestion(fields = {}) {
   const question = {
     id: "own",
@@ -143,7 +149,9 @@ module.exports = {
   mistakeOn,
   OWN,
   PREFIX,
+  spaced,
   storedList,
   toStored,
   WITH_MISTAKE,
+  withPrompt,
 };

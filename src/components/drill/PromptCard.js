@@ -2,7 +2,7 @@ import { TYPE_NAMES } from "@/domain/questionTypes";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { Card } from "../Card";
-import { BarScale } from "../working/BarScale";
+import { QuestionPicture } from "../QuestionPicture";
 
 export function PromptCard({ question, isAnswered = false, children }) {
   return (
@@ -11,7 +11,7 @@ export function PromptCard({ question, isAnswered = false, children }) {
       <AppText testID="question" variant={isAnswered ? "strong" : "question"}>
         {question.prompt}
       </AppText>
-      {question.scaleGivenAs === "bar" && <BarScale {...question.scaleKey} />}
+      <QuestionPicture question={question} />
       {children}
     </Card>
   );

@@ -11,6 +11,14 @@ const isDate = (value) => isText(value) && !Number.isNaN(Date.parse(value));
 const isCount = (value) => Number.isInteger(value) && value >= 0;
 const isPositive = (value) => Number.isFinite(value) && value > 0;
 const isAbsent = (value) => value === undefined || value === null;
+const isUnit = (value) => UNITS.includes(value);
+const hasDistances = ({ mapValue, mapUnit, realValue, realUnit }) =>
+  isPositive(mapValue) && isUnit(mapUnit) && isPositive(realValue) && isUnit(realUnit);
+
+function hasScaleForm({ scaleGivenAs, scaleKey }) {
+  if (!isAbsent(scaleKey)) return hasDistances(scaleKey);
+  return isAbsent(scaleGivenAs) || ["ratio", "fraction", "words"].includes(scaleGivenAs);
+}
 
 /** Each stored list: the field that names a record, the page size and the record's shape. */
 export const LISTS = {
@@ -34,7 +42,8 @@ export const LISTS = {
       ["bank", "custom", "both", "mistakes"].includes(session.mode) &&
       ["active", "completed", "abandoned"].includes(session.status) &&
       (session.typeFilter === "mixed" || DRILL_TYPES.includes(session.typeFilter)) &&
-      [session.length, session.answeredCount, session.correctCount].every(isCount),
+      [session.length, session.answeredCount, session.correctCount].every(isCount) &&
+      isCount(session.helpedCount ?? 0),
   },
   mistakes: {
     idField: "questionId",
@@ -42,7 +51,7 @@ export const LISTS = {
     isValid: (mistake) =>
       isText(mistake.questionId) &&
       isDate(mistake.lastAttemptAt) &&
-      isPositive(mistake.lastWrongAnswer) &&
+      (mistake.wrongCount === 0 || isPositive(mistake.lastWrongAnswer)) &&
       ["open", "mastered"].includes(mistake.status) &&
       [mistake.wrongCount, mistake.consecutiveCorrect, mistake.order ?? 0].every(isCount),
   },
@@ -53,16 +62,17 @@ export const LISTS = {
       question.source === "custom" &&
       DRILL_TYPES.includes(question.type) &&
       [question.id, question.prompt, question.note ?? ""].every(isText) &&
-      [question.scaleDenominator, question.mapValue, question.realValue].every(isPositive) &&
-      [question.mapUnit, question.realUnit, question.answerUnit].every((unit) =>
-        UNITS.includes(unit),
-      ),
+      isPositive(question.scaleDenominator) &&
+      hasDistances(question) &&
+      hasScaleForm(question) &&
+      isUnit(question.answerUnit) &&
+      isCount(question.answerDecimals ?? 0),
   },
   feedback: {
     idField: "id",
     pageSize: 50,
     isValid: (entry) =>
-      [entry.id, entry.text, entry.questionId ?? ""].every(isText) &&
+      [entry.id, entry.text, entry.questionId ?? "", entry.questionText ?? ""].every(isText) &&
       isDate(entry.createdAt) &&
       Object.keys(CATEGORY_NAMES).includes(entry.category),
   },

@@ -47,3 +47,10 @@ export const {
 } = storageSlice.actions;
 
 export const storageReducer = storageSlice.reducer;
+
+export const selectStorageStatus = ({ storage: { phase, writeFailed, foundDamage } }) => ({
+  phase,
+  writeFailed,
+  foundDamage,
+});
+export const selectIsAllSaved = (state) => state.storage.unsaved.length === 0;
