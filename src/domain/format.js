@@ -1,44 +1,44 @@
 import { formatDate } from "date-fns/format";
-import { Decimal } from "./decimal";
-import { CM_PER_UNIT } from "./units";
+import { Decimal, decimalPlaces, runsOn } from "./decimal";
+import { ladderBetween, unitFactor } from "./units";
 
 const NARROW_NO_BREAK_SPACE = "\u202F";
-const LONGEST_PLAIN_WHOLE_PART = 5;
-// Any value within the input limits has at most 15 digits, so it prints in full.
-const MOST_EXACT_DIGITS = 15;
-const ROUNDED_DIGITS = 6;
+const NO_BREAK_SPACE = "\u00A0";
+export const ROUNDED_DIGITS = 6;
 
-/** The figure that stands for a value on screen: itself, unless it runs on and on. */
-export function printable(value) {
-  const exact = Decimal(value);
-  return exact.c.length <= MOST_EXACT_DIGITS
-    ? exact
-    : exact.prec(Math.max(ROUNDED_DIGITS, exact.e + 1));
-}
+/** The decimal places that a value gets on screen: all of them, unless it runs on. */
+export const printedPlaces = (value) =>
+  runsOn(value) ? Math.max(ROUNDED_DIGITS - value.e - 1, 0) : decimalPlaces(value);
 
-export function formatNumber(value) {
-  const [whole, fraction] = printable(value).toFixed().split(".");
+function group(value, longestPlain) {
+  const [whole, fraction] = Decimal(value).toFixed().split(".");
   const grouped =
-    whole.length > LONGEST_PLAIN_WHOLE_PART
-      ? whole.replace(/\B(?=(\d{3})+$)/g, NARROW_NO_BREAK_SPACE)
-      : whole;
+    whole.length > longestPlain ? whole.replace(/\B(?=(\d{3})+$)/g, NARROW_NO_BREAK_SPACE) : whole;
   return fraction ? `${grouped}.${fraction}` : grouped;
 }
 
+export const formatNumber = (value) => group(value, 4);
+
 /** A distance, or the scale 1:value where there is no unit. */
 export const formatQuantity = (value, unit) =>
-  unit ? `${formatNumber(value)} ${unit}` : `1:${formatNumber(value)}`;
+  unit ? formatNumber(value) + NO_BREAK_SPACE + unit : `1:${group(value, 5)}`;
 
 /** Like formatQuantity, with ≈ in front where the figure shown is not the value. */
-export const formatResult = (value, unit, shown = printable(value)) =>
-  `${shown.eq(value) ? "" : "≈ "}${formatQuantity(shown, unit)}`;
+export const formatResult = (value, unit, shown = value.round(printedPlaces(value))) =>
+  (shown.eq(value) ? "" : `≈${NO_BREAK_SPACE}`) + formatQuantity(shown, unit);
+
+/** Keeps each number in a stored text on the same line as its unit. */
+export const joinUnits = (text) => text.replace(/(\d|\bin) (?=[mck]?m\b)/g, `$1${NO_BREAK_SPACE}`);
 
 /** A value as text for a number field, which reads it back unchanged on this device. */
 export const formatForTyping = (value, decimalMark) =>
   Decimal(value).toFixed().replace(".", decimalMark);
 
-export const formatUnitFact = (unit) =>
-  unit === "mm" ? "1 cm = 10 mm" : `1 ${unit} = ${formatQuantity(CM_PER_UNIT[unit], "cm")}`;
+/** From the larger unit down, rung by rung: 1 km = 1000 m = 100 000 cm. */
+export function formatUnitFact(one, other) {
+  const ladder = ladderBetween(one, other);
+  return ladder.map((unit) => formatQuantity(unitFactor(ladder[0], unit), unit)).join(" = ");
+}
 
 export const pluralise = (count, noun) => `${formatNumber(count)} ${noun}${count === 1 ? "" : "s"}`;
 

@@ -5,7 +5,7 @@ const TOLERANCE = "0.005";
 export const isWithinTolerance = (value, target) =>
   value.minus(target).abs().lte(target.times(TOLERANCE));
 
-export function isCorrect({ unit, dividend, divisor }, answeredValue) {
+export function isCorrect({ unit, work }, answeredValue) {
   const given = unit ? Decimal(answeredValue) : Decimal(answeredValue).round();
-  return isWithinTolerance(given.times(divisor), dividend);
+  return isWithinTolerance(given.times(work.divisor), work.dividend);
 }

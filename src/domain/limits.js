@@ -2,6 +2,7 @@ export const MAX_VALUE = 1e9;
 export const MAX_DECIMALS = 6;
 export const MAX_SCALE = 1e8;
 export const MAX_NUMBER_LENGTH = 40;
+export const MAX_STEP_LENGTH = 80;
 export const MAX_NOTE_LENGTH = 500;
 export const MAX_FEEDBACK_LENGTH = 1000;
 

@@ -1,4 +1,5 @@
 import { matchesKind } from "./questionTypes";
+import { isEarned } from "./session";
 
 const STREAK_TO_MASTER = 2;
 
@@ -7,7 +8,7 @@ export const DEFAULT_MISTAKE_FILTER = { status: "open", type: "mixed", source: "
 /** The question's mistake once the attempt is counted, or null where it has none. */
 export function mistakeAfter(mistakes, attempt) {
   const previous = mistakes.find(({ questionId }) => questionId === attempt.questionId);
-  if (attempt.correct && !previous) return null;
+  if (isEarned(attempt) && !previous) return null;
 
   const touched = {
     ...previous,
@@ -16,6 +17,9 @@ export function mistakeAfter(mistakes, attempt) {
     // Dates cannot order the list, since the clock can be changed.
     order: mistakes.reduce((highest, { order }) => Math.max(highest, order ?? 0), 0) + 1,
   };
+  if (attempt.helped) {
+    return { wrongCount: 0, ...touched, consecutiveCorrect: 0, neededHelp: true, status: "open" };
+  }
   if (attempt.correct) {
     const consecutiveCorrect = previous.consecutiveCorrect + 1;
     const status = consecutiveCorrect >= STREAK_TO_MASTER ? "mastered" : previous.status;
@@ -26,16 +30,21 @@ export function mistakeAfter(mistakes, attempt) {
     wrongCount: (previous?.wrongCount ?? 0) + 1,
     consecutiveCorrect: 0,
     lastWrongAnswer: attempt.answeredValue,
+    neededHelp: undefined,
     questionChanged: false,
     status: "open",
   };
 }
 
-export const mistakeAfterQuestionChange = (mistake) => ({
+/** The last wrong answer belongs to the old numbers. A run belongs to the old answer. */
+export const mistakeAfterEdit = (mistake, hasNewAnswer) => ({
   ...mistake,
-  consecutiveCorrect: 0,
   questionChanged: true,
+  ...(hasNewAnswer && { consecutiveCorrect: 0, status: "open" }),
 });
+
+export const missedSince = (rows, order) =>
+  rows.filter(({ mistake }) => mistake.order > order && mistake.consecutiveCorrect === 0);
 
 export const newestMistakeFirst = (a, b) =>
   (b.order ?? 0) - (a.order ?? 0) || Date.parse(b.lastAttemptAt) - Date.parse(a.lastAttemptAt);
@@ -49,6 +58,8 @@ export const masteryProgress = ({ status, consecutiveCorrect }) =>
 /** What an answer has just done to its question's mistake. */
 export function mistakeNote(mistake) {
   if (!mistake || mistake.consecutiveCorrect > STREAK_TO_MASTER) return null;
-  if (mistake.consecutiveCorrect === 0) return "Added to Mistakes, so you can try it again.";
+  if (mistake.consecutiveCorrect === 0) {
+    return `Added to Mistakes, so you can try it ${mistake.neededHelp ? "on your own" : "again"}.`;
+  }
   return `${mistake.status === "open" ? "On the way" : "Mastered"}: ${masteryProgress(mistake)}.`;
 }

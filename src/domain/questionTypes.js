@@ -22,3 +22,12 @@ export const matchesKind = (question, { type, source }) =>
 export const unitOfAnswer = ({ type, answerUnit }) => (type === "findScale" ? null : answerUnit);
 
 export const promptOf = (question) => question?.prompt ?? "deleted";
+
+/** The field in which a question stores its unknown. Grading never reads it. */
+export const ANSWER_FIELDS = {
+  findScale: "scaleDenominator",
+  findMap: "mapValue",
+  findReal: "realValue",
+};
+
+export const storedAnswerOf = (question) => question[ANSWER_FIELDS[question.type]];

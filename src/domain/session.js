@@ -1,17 +1,18 @@
+import { pluralise } from "./format";
+
 export const SESSION_LENGTHS = [5, 10, 20];
 export const DEFAULT_SESSION_LENGTH = 10;
+export const LONGEST_REDO = 20;
 
-/** A second tap this soon after the first is part of a double tap. */
-export const DOUBLE_TAP_MS = 350;
+export const shortPoolNotice = (poolSize, length) =>
+  poolSize < length
+    ? `This session uses the whole pool: ${pluralise(poolSize, "question")}.`
+    : null;
 
-export function drawQuestions(pool, length, random = Math.random) {
-  const left = [...pool];
-  const drawn = [];
-  while (drawn.length < length && left.length > 0) {
-    drawn.push(...left.splice(Math.floor(random() * left.length), 1));
-  }
-  return drawn;
-}
+export const longRedoNotice = (count) =>
+  count > LONGEST_REDO
+    ? `This session takes ${LONGEST_REDO} of the ${count}: the ones you tried longest ago.`
+    : null;
 
 export const endSession = (session, status, now) => ({
   ...session,
@@ -20,11 +21,23 @@ export const endSession = (session, status, now) => ({
   endedAt: now < session.startedAt ? session.startedAt : now,
 });
 
+/** Room for one more question, even in a session that has just been completed. */
+export const lengthened = (session) => ({
+  ...session,
+  length: session.length + 1,
+  status: "active",
+  endedAt: undefined,
+});
+
+/** A right answer with help counts as answered, and earns nothing. */
+export const isEarned = ({ correct, helped }) => correct && !helped;
+
 export function sessionAfter(session, attempt) {
   const counted = {
     ...session,
     answeredCount: session.answeredCount + 1,
-    correctCount: session.correctCount + (attempt.correct ? 1 : 0),
+    correctCount: session.correctCount + (isEarned(attempt) ? 1 : 0),
+    ...(attempt.helped && { helpedCount: (session.helpedCount ?? 0) + 1 }),
   };
   return counted.answeredCount === session.length
     ? endSession(counted, "completed", attempt.answeredAt)

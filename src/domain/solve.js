@@ -1,43 +1,32 @@
-import { Decimal } from "./decimal";
-import { formatResult, printable } from "./format";
+import { formatResult, printedPlaces } from "./format";
+import { isWithinTolerance } from "./grading";
 import { MAX_DECIMALS } from "./limits";
 import { unitOfAnswer } from "./questionTypes";
-import { CM_PER_UNIT, toCm } from "./units";
+import { valueOf } from "./work/pieces";
+import { planWork } from "./work/plan";
 
-// Each formula reads only the two numbers that its question shows. The answer is
-// kept as dividend and divisor so that grading never meets a rounded quotient.
-const FORMULAS = {
-  findScale({ mapValue, mapUnit, realValue, realUnit }) {
-    const mapCm = toCm(mapValue, mapUnit);
-    const realCm = toCm(realValue, realUnit);
-    return { mapCm, realCm, scale: realCm.div(mapCm), dividend: realCm, divisor: mapCm };
-  },
-  findMap({ scaleDenominator, realValue, realUnit, answerUnit }) {
-    const scale = Decimal(scaleDenominator);
-    const realCm = toCm(realValue, realUnit);
-    const divisor = scale.times(CM_PER_UNIT[answerUnit]);
-    return { mapCm: realCm.div(scale), realCm, scale, dividend: realCm, divisor };
-  },
-  findReal({ scaleDenominator, mapValue, mapUnit, answerUnit }) {
-    const scale = Decimal(scaleDenominator);
-    const mapCm = toCm(mapValue, mapUnit);
-    const realCm = mapCm.times(scale);
-    return { mapCm, realCm, scale, dividend: realCm, divisor: Decimal(CM_PER_UNIT[answerUnit]) };
-  },
-};
-
-/** The one calculation behind the grade, the steps, the picture and the converter. */
-export function solve(problem) {
-  const quantities = FORMULAS[problem.type](problem);
+function solveTo(problem, placesOf) {
+  const plan = planWork(problem);
   const unit = unitOfAnswer(problem);
-  const exact = quantities.dividend.div(quantities.divisor);
-  return { ...quantities, problem, unit, exact, shown: unit ? printable(exact) : exact.round() };
+  const exact = valueOf(plan.work);
+  const places = placesOf(exact, unit);
+  return { ...plan, problem, unit, exact, places, shown: exact.round(places) };
 }
 
-/** As solve, but the answer shown is one that a pupil is allowed to type. */
-export function solveQuestion(question) {
-  const solution = solve(question);
-  return { ...solution, shown: solution.shown.round(question.answerDecimals ?? MAX_DECIMALS) };
-}
+/** A scale is a whole number, unless that would misstate it: 1:1.5 is not about 1:2. */
+const scalePlaces = (exact) => (isWithinTolerance(exact.round(), exact) ? 0 : 2);
+
+/**
+ * The one calculation behind the grade, the steps, the slips, the help and the converter:
+ * a plan, with its `exact` answer and the one `shown`, to so many decimal `places`.
+ */
+export const solve = (problem) =>
+  solveTo(problem, (exact, unit) => (unit ? printedPlaces(exact) : scalePlaces(exact)));
+
+/** As solve, but the answer shown is one that a pupil is asked, and allowed, to type. */
+export const solveQuestion = (question) =>
+  solveTo(question, (exact, unit) =>
+    unit ? (question.answerDecimals ?? Math.min(printedPlaces(exact), MAX_DECIMALS)) : 0,
+  );
 
 export const formatAnswer = ({ exact, unit, shown }) => formatResult(exact, unit, shown);

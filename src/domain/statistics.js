@@ -1,5 +1,6 @@
 import { isAfter } from "date-fns/isAfter";
 import { DRILL_TYPES } from "./questionTypes";
+import { isEarned } from "./session";
 
 export const TARGET_PERCENT = 70;
 const MIN_ATTEMPTS_TO_JUDGE = 5;
@@ -17,14 +18,15 @@ export function isSinceReset(record, time, resetId, statsResetAt) {
 const TALLY_KEYS = [...DRILL_TYPES, "mixed"];
 
 const emptyTally = () =>
-  Object.fromEntries(TALLY_KEYS.map((key) => [key, { answered: 0, correct: 0 }]));
+  Object.fromEntries(TALLY_KEYS.map((key) => [key, { answered: 0, correct: 0, helped: 0 }]));
 
-/** Answered and correct counts for each type, and for all of them under "mixed". */
+/** Answers, those right alone and those right with help, for each type, and for all of them under "mixed". */
 export function tallyAttempts(attempts, resetId, statsResetAt) {
   const tally = emptyTally();
   const count = (score, attempt) => {
     score.answered += 1;
-    if (attempt.correct) score.correct += 1;
+    if (isEarned(attempt)) score.correct += 1;
+    if (attempt.helped) score.helped += 1;
   };
   for (const attempt of attempts) {
     if (!isSinceReset(attempt, attempt.answeredAt, resetId, statsResetAt)) continue;
@@ -40,6 +42,7 @@ export function addTallies(tallies) {
     for (const key of TALLY_KEYS) {
       total[key].answered += tally[key].answered;
       total[key].correct += tally[key].correct;
+      total[key].helped += tally[key].helped;
     }
   }
   return total;
@@ -55,9 +58,18 @@ export function accuracyPercent(score) {
   return isMilestone && isBelow(score, percent) ? percent - 1 : percent;
 }
 
-export const scoreOfSession = ({ answeredCount, correctCount }) => ({
+export const accuracyText = (score) =>
+  `${accuracyPercent(score)}% correct${score.helped > 0 ? " on your own" : ""}`;
+
+export const accuracyTone = (score) => {
+  if (score.answered === 0) return "neutral";
+  return isBelow(score, TARGET_PERCENT) ? "warning" : "correct";
+};
+
+export const scoreOfSession = ({ answeredCount, correctCount, helpedCount = 0 }) => ({
   answered: answeredCount,
   correct: correctCount,
+  helped: helpedCount,
 });
 
 export const findWeakTypes = (tally) =>

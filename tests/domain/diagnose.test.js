@@ -1,102 +1,154 @@
 import * as fc from "fast-check";
 import { solveQuestion } from "@/domain/solve";
-import { diagnose } from "@/domain/teaching/diagnose";
 import { reviewAnswer } from "@/domain/teaching/review";
+import { slipsOf } from "@/domain/teaching/slips";
+import { valueOf } from "@/domain/work/pieces";
 import { anyCustomQuestion, anyValue } from "../support/arbitraries";
-import { customQuestion } from "../support/records";
+import { fraction, isEqual, toFloat } from "../support/fractions";
+import { evaluate, falseEquations, numbersIn, plain } from "../support/printed";
+import { banked, exercise, forEveryQuestion, linesOf } from "../support/questions";
 
-const explain = (fields, given) => diagnose(solveQuestion(customQuestion(fields)), given);
+const explain = (question, typed) => reviewAnswer(question, typed).diagnosis;
 
-test.each([
-  ["findReal", 150000, 5, /forgotten to change cm to km/],
-  ["findMap", 0.00003, 1, /forgotten to change km to cm/],
-  ["findScale", 0.5, 1, /forgotten to change km to cm/],
-  ["findReal", 150, 5, /1 km as 1000 cm/],
-  ["findMap", 0.03, 1, /1 km as 1000 cm/],
-  ["findScale", 500, 1, /1 km as 1000 cm/],
-  ["findReal", 1500, 5, /metres/],
-  ["findMap", 0.003, 1, /metres/],
-  ["findScale", 50, 1, /metres/],
-  ["findReal", 15, 4, /gained a zero/],
-  ["findMap", 30, 4, /gained a zero/],
-  ["findScale", 5000, 4, /lost a zero/],
-  ["findReal", 0.015, 4, /lost 2 zeros/],
-  ["findReal", 0.00006, 2, /divided instead of multiplying/],
-  ["findMap", 75000, 2, /multiplied instead of dividing/],
-  ["findScale", 450000, 2, /multiplied/],
-  ["findMap", 0.333, 2, /upside down/],
-  ["findMap", 0.33, 2, /upside down/],
-  ["findScale", 0.00002, 2, /upside down/],
-  ["findScale", 2, 2, /upside down/],
-  ["findReal", 0.5, 4, /stopped halfway/],
-  ["findScale", 150000, 4, /stopped halfway/],
-  ["findReal", 2, 5, /rounded too far/],
-])("3 cm, 1:50000, 1.5 km: %s answered %d marks step %d", (type, given, step, cause) => {
-  expect(explain({ type }, given)).toMatchObject({ step, cause: expect.stringMatching(cause) });
-});
+const RULER = { ruler: { along: "route", start: 2 } };
+const QUESTIONS = {
+  "36 km at 1:900 000": exercise(900000, "cm", "36 km"),
+  "10 cm for 15 km": exercise(null, "10 cm", "15 km"),
+  "1 cm for 2.5 km": exercise(null, "1 cm", "2.5 km"),
+  "30 mm at 1:50000": exercise(50000, "30 mm", "km"),
+  "a ruler from 2 to 5": { ...banked("b-r1"), picture: RULER },
+};
 
 test.each([
-  ["findReal", 15, 1],
-  ["findMap", 3, 5],
-  ["findScale", 5000, 1],
-])("30 mm taken as cm: %s answered %d marks step %d", (type, given, step) => {
-  expect(explain({ type, mapValue: 30, mapUnit: "mm" }, given)).toMatchObject({
+  ["b-r1", 150000, "3 × 50000 = 150000", /is in cm, but the answer is wanted in km/, 5],
+  ["b-r1", 1500, "3 × 50000 ÷ 100 = 1500", /stops at metres.*: 1 km = 1000 m\.$/, 5],
+  ["b-r1", 150, "3 × 50000 ÷ 1000 = 150", /takes 1 km as 1000 cm/, 5],
+  ["b-r1", 0.00006, "3 ÷ 50000 = 0.00006", /so multiply/, 2],
+  ["b-r1", 16666.7, "50000 ÷ 3 ≈ 16666.7", /so multiply/, 2],
+  ["b-r1", 6, "3 ÷ (50000 ÷ 100000) = 6", /so multiply/, 2],
+  ["b-r1", 0.5, "50000 ÷ 100000 = 0.5", /just 1 cm stands for/, 4],
+  ["b-r1", 3, null, /copied the map distance/, 2],
+  ["b-r1", 15, null, /gained a zero.*1 km = 1000 m = 100000 cm/, 4],
+  ["b-r1", 2, null, /rounded too far/, 5],
+  ["b-r4", 7142.86, "50000 ÷ 7 ≈ 7142.86", /so multiply/, 2],
+  ["b-r4", 7142.85, "50000 ÷ 7 ≈ 7142.85", /so multiply/, 2],
+  ["b-m1", 75000, "1.5 × 50000 = 75000", /so divide/, 2],
+  ["b-m1", 0.33, "50000 ÷ (1.5 × 100000) ≈ 0.33", /upside down/, 2],
+  ["b-s1", 2, "3 ÷ 1.5 = 2", /upside down/, 2],
+  ["b-s1", 0.5, "1.5 ÷ 3 = 0.5", /1.5 km was not changed to cm/, 1],
+  ["b-m50", 1.75, "3.5 ÷ 2 = 1.75", /^Each km is 2 cm on the map, so multiply\.$/, 2],
+  ["b-m51", 1.125, "4.5 ÷ 4 = 1.125", /so multiply/, 2],
+  ["b-m58", 2.25, "4.5 ÷ 2 = 2.25", /so multiply/, 2],
+  ["b-r51", 10, "5 × 2 = 10", /so divide/, 2],
+  ["b-r52", 44, "11 × 4 = 44", /so divide/, 2],
+  ["b-r58", 26, "13 × 2 = 26", /so divide/, 2],
+  ["b-m53", 0.013, "2.6 ÷ 200 = 0.013", /km was not changed to m\. 1 km = 1000 m\.$/, 1],
+  ["b-r53", 1750, "7 × 250 = 1750", /is in m, .* 1 km = 1000 m\.$/, 5],
+  ["b-r53", 1750000, "7 × 250 × 1000 = 1750000", /m to km, divide/, 5],
+  ["b-r60", 35, "7 × 5 = 35", /as if it were for 1 cm/, 4],
+  ["b-r60", 2.8, "7 × 2 ÷ 5 = 2.8", /wrong way round/, 2],
+  ["b-r49", 3500000, "7 × (5 × 100000) = 3500000", /is in cm.*as it stands/, 2],
+  ["36 km at 1:900 000", 3600000, "36 × 100000 = 3600000", /only changes the unit.*divide/, 4],
+  ["10 cm for 15 km", 15, null, /copied the real distance/, 2],
+  ["1 cm for 2.5 km", 25000, null, /lost a zero.*1 km = 1000 m = 100000 cm/, 1],
+  ["30 mm at 1:50000", 15, "30 × 50000 ÷ 100000 = 15", /takes the mm as cm/, 5],
+  ["a ruler from 2 to 5", 2.5, "5 × 50000 ÷ 100000 = 2.5", /only the end mark/, 1],
+])("%s answered %d: %s", (name, typed, sum, advice, step) => {
+  const found = explain(QUESTIONS[name] ?? banked(name), typed);
+  expect([found.sum && plain(found.sum), plain(found.advice), found.step]).toEqual([
+    sum,
+    expect.stringMatching(advice),
     step,
-    cause: expect.stringMatching(/mm as cm/),
-  });
+  ]);
 });
 
 test.each([
-  [150, "Your answer is 100 times too large."],
-  [0.15, "Your answer is 10 times too small."],
-  [15.02, "Your answer is about 10 times too large."],
-  [0.5, "Your answer is 3 times too small."],
-  [1.7, "Your answer is too large."],
-])("%d for 1.5: %s", (given, fact) => {
-  expect(explain({}, given).fact).toBe(fact);
+  ["b-r1", 0.15, "Your answer is 10 times too small."],
+  ["b-r1", 15.02, "Your answer is about 10 times too large."],
+  ["b-r1", 1.7, "Your answer is too large."],
+  ["b-s1", 5000, "The number after 1: should be 10 times higher."],
+  ["b-s1", 60000, "The number after 1: should be lower."],
+])("%s answered %d: %s", (id, typed, fact) => {
+  expect(explain(banked(id), typed).fact).toBe(fact);
 });
 
-test.each([1.7, 7, 42, 0.9])("no cause is invented for %d", (given) => {
-  expect(explain({}, given)).toMatchObject({ cause: null, step: null });
+test.each([1.7, 7, 42, 0.9])("no cause is invented for %d", (typed) => {
+  expect(explain(banked("b-r1"), typed)).toMatchObject({ sum: null, advice: null, step: null });
 });
 
-test("where slips collide, the units decide", () => {
-  expect(
-    explain({ type: "findScale", mapValue: 10, mapUnit: "mm", realValue: 0.5 }, 5000).step,
-  ).toBe(1);
-  expect(explain({ type: "findMap", mapValue: 10, realValue: 5 }, 0.1).cause).toMatch(/1000 cm/);
-});
+const UNIT_FACTORS = [10, 100, 1000, 100000, 1000000];
 
-test("a bar's segment read as 1 cm points at step 1", () => {
-  const scaleKey = { mapValue: 2, mapUnit: "cm", realValue: 1, realUnit: "km" };
-  expect(explain({ scaleKey }, 3)).toMatchObject({ step: 1, cause: expect.stringMatching(/2 cm/) });
-});
-
-const MM = { mm: 1, cm: 10, m: 1000, km: 1000000 };
-const UNIT_PAIRS = Object.keys(MM)
-  .flatMap((mapUnit) => Object.keys(MM).map((realUnit) => [mapUnit, realUnit]))
-  .filter(([mapUnit, realUnit]) => mapUnit !== realUnit);
-
-test.each(UNIT_PAIRS)("%s and %s never converted is named in every type", (mapUnit, realUnit) => {
-  const realValue = (7 * 300 * MM[mapUnit]) / MM[realUnit];
-  const question = { scaleDenominator: 300, mapValue: 7, mapUnit, realValue, realUnit };
-  const slips = [
-    explain({ ...question, type: "findReal" }, 2100),
-    explain({ ...question, type: "findMap" }, realValue / 300),
-    explain({ ...question, type: "findScale" }, realValue / 7),
+function visibleNumbers({ type, scaleKey: key, picture, ...question }) {
+  const { ruler } = picture ?? {};
+  const measured = ruler?.along === "bar" && key ? key.mapValue : question.mapValue;
+  return [
+    ...(type === "findMap" ? [] : [question.mapValue]),
+    ...(type === "findReal" ? [] : [question.realValue]),
+    ...(key ? [key.mapValue, key.realValue] : []),
+    ...(key || type === "findScale" ? [] : [question.scaleDenominator]),
+    ...(ruler ? [ruler.start, ruler.start + measured] : []),
   ];
-  const steps = realUnit === "cm" ? [1, 5, 1] : [5, 1, 1];
-  expect(slips.map(({ step }) => step)).toEqual(steps);
-  for (const { cause } of slips) expect(cause).toMatch(/forgotten|mm as cm/);
+}
+
+function expectHonest(question, typed) {
+  const { diagnosis, solution } = reviewAnswer(question, typed);
+  if (!diagnosis) return;
+  const { fact, sum, advice, step } = diagnosis;
+  const isHigh = solution.exact.lt(typed);
+  expect(fact).toMatch(
+    solution.unit ? (isHigh ? /too large/ : /too small/) : isHigh ? /1: .* lower/ : /1: .* higher/,
+  );
+  if (!advice) {
+    expect([sum, step]).toEqual([null, null]);
+    return;
+  }
+  expect(advice).not.toMatch(/undefined|null|NaN/);
+  expect(falseEquations(advice)).toEqual([]);
+
+  const steps = linesOf(solution).map((lines) => lines.join(" "));
+  const marked = steps[step - 1];
+  if (step) {
+    expect(marked).toMatch(/[×÷−]|\d [a-z]+ = \d/);
+    if (step === 2 || step === 4) expect(steps[3]).toMatch(/[×÷]/);
+  }
+  const advised = { "×": /multiply/i, "÷": /divide/i };
+  for (const [operator, verb] of Object.entries(advised)) {
+    if (!verb.test(advice) || /without 1:N/.test(advice)) continue;
+    // Changing a single km is written as its fact alone.
+    expect(marked).toMatch(new RegExp(`${operator}|Change 1 [a-z]+ to`));
+  }
+  if (!sum) return;
+
+  const [left, sign, result] = plain(sum).split(/ ([=≈]) /);
+  const value = evaluate(left);
+  expect(Number(result)).toBe(typed);
+  expect(isEqual(value, fraction(result))).toBe(sign === "=");
+  const lastPlace = 10 ** -(result.split(".")[1]?.length ?? 0);
+  expect(Math.abs(toFloat(value) - typed)).toBeLessThan(lastPlace * 1.001);
+  const allowed = [...visibleNumbers(question), ...UNIT_FACTORS];
+  expect(numbersIn(left).filter((number) => !allowed.includes(number))).toEqual([]);
+
+  // Nobody is told to do what their own sum of two numbers shows that they did.
+  const [, operator] = left.match(/^[\d.]+ ([×÷]) [\d.]+$/) ?? [];
+  if (operator && step === 2 && !/upside down|1:N|wrong way/.test(advice)) {
+    expect(advice).not.toMatch(advised[operator]);
+  }
+}
+
+test("every slip's sum is true and visible, and its advice agrees with it and with its step", () => {
+  forEveryQuestion((question) => {
+    const solution = solveQuestion(question);
+    const values = [
+      ...slipsOf(solution).map(({ work }) => valueOf(work)),
+      ...[10, 0.01].map((factor) => solution.exact.times(factor)),
+      solution.exact.round(),
+    ];
+    const typed = values.flatMap((value) => [value.round(6), value.round(2)].map(Number));
+    for (const value of new Set(typed))
+      if (value > 0 && value <= 1e9) expectHonest(question, value);
+  }, 500);
 });
 
-test("any wrong answer gets a true fact, and a step only with a cause", () => {
-  fc.assert(
-    fc.property(anyCustomQuestion, anyValue, (question, given) => {
-      const { correct, diagnosis, solution } = reviewAnswer(question, given);
-      fc.pre(!correct);
-      expect(diagnosis.fact).toContain(solution.exact.lt(given) ? "too large" : "too small");
-      expect(diagnosis.step === null).toBe(diagnosis.cause === null);
-    }),
-  );
+test("so is whatever is said of any other wrong answer", () => {
+  fc.assert(fc.property(anyCustomQuestion, anyValue, expectHonest));
 });

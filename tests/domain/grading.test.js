@@ -3,7 +3,7 @@ import { Decimal } from "@/domain/decimal";
 import { isCorrect } from "@/domain/grading";
 import { formatAnswer, solve, solveQuestion } from "@/domain/solve";
 import { readNumber } from "@/domain/typing/readNumber";
-import { fromCm, toCm } from "@/domain/units";
+import { changeUnit } from "@/domain/units";
 import { anyCustomQuestion, anyProblem } from "../support/arbitraries";
 import { expectedAnswer } from "../support/fractions";
 import { customQuestion } from "../support/records";
@@ -61,9 +61,9 @@ test("the three formulas invert each other", () => {
 });
 
 test("units convert without float error", () => {
-  expect(toCm(2.3, "km").toFixed()).toBe("230000");
-  expect(toCm(3, "mm").eq(Decimal("0.3"))).toBe(true);
-  expect(fromCm(0.7, "m").toFixed()).toBe("0.007");
+  expect(changeUnit(2.3, "km", "cm").toFixed()).toBe("230000");
+  expect(changeUnit(3, "mm", "cm").eq(Decimal("0.3"))).toBe(true);
+  expect(changeUnit(0.7, "cm", "m").toFixed()).toBe("0.007");
 });
 
 test("the displayed answer to any custom question, typed back, is correct", () => {

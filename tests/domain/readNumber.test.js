@@ -58,18 +58,57 @@ test.each([
   expect(choices.map(({ text }) => readNumber(text, field).value)).toEqual([decimal, grouped]);
 });
 
-test("a loosely grouped scale offers both readings", () => {
-  const labels = readNumber("5000,000", SCALE).choices.map(({ label }) => label);
-  expect(labels).toEqual(["1:5000", "1:5\u202F000\u202F000"]);
+const WHOLE_SCALE = { ...SCALE, limits: "wholeScale" };
+const ANSWER = { ...KM, limits: "answer" };
+
+test.each([
+  ["5000,000", SCALE, [5000, 5000000]],
+  ["2,00000", WHOLE_SCALE, [2, 200000]],
+  ["50,0000", SCALE, [50, 500000]],
+  ["50,00", SCALE, [50, 5000]],
+  ["500.00", SCALE, [500, 50000]],
+  ["1.25000", SCALE, [25000, 1.25, 125000]],
+  ["1.25000", WHOLE_SCALE, [25000, 125000]],
+  ["1 25000", SCALE, [25000]],
+  ["2.1250", SCALE, [2.125, 21250]],
+  ["2500,000", KM, [2500, 2500000]],
+  ["3.858333333", KM, [3.858333]],
+  ["3.858333333", withComma(KM), [3.858333]],
+  ["14285.71428571", SCALE, [14285.714286]],
+])("%j offers its readings, and each one settles it", (text, field, values) => {
+  const { value, choices } = readNumber(text, field);
+  expect(value).toBeUndefined();
+  expect(choices.map((choice) => readNumber(choice.text, field).value)).toEqual(values);
+});
+
+test.each([
+  ["0.00002", SCALE, 0.00002],
+  ["14285.7", SCALE, 14285.7],
+  ["N=50000", SCALE, 50000],
+  ["n = 1:50 000", SCALE, 50000],
+  ["km 1.5", KM, 1.5],
+  ["2500,000", withComma(KM), 2500],
+  ["7500000000", { ...KM, limits: "none" }, 7.5e9],
+  ["3.5 segments", { ...KM, unit: "segments" }, 3.5],
+])("%j is read without a question", (text, field, value) => {
+  expect(readNumber(text, field).value).toBe(value);
+});
+
+test.each(["7500000000", "0.00000014"])("%s as an answer says to check the operation", (text) => {
+  expect(readNumber(text, ANSWER)).toMatchObject({
+    status: "refused",
+    message: expect.stringMatching(/at most .* Check whether you need × or ÷\.$/),
+  });
+  expect(readNumber(text, KM).message).not.toContain("×");
 });
 
 test.each(
   rows([
     [["0", "-3", "−3", "0.0"], /greater than 0/],
     [["2000000000", "1000000000.1"], /at most 1\s000\s000\s000/],
-    [["0.1234567"], /at most 6 decimal places/],
+    [["0.0000001"], /at most 6 decimal places/],
     [["abc", "Infinity", "NaN", "½", "."], /not a number/],
-    [["1.2.3", "5,00,00", "1 5", "1,,5", "1,000 000.5,1"], /marks and spaces/],
+    [["1.2.3", "5,00,00", "2 5", "1,,5", "1,000 000.5,1"], /marks and spaces/],
     [["5e4", "5×10^4", "5²"], /without a power/],
     [["0x10", "1½", "3+4", "50k", "2 miles"], /not part of a number/],
     [["1".repeat(41), "1".repeat(1e6)], /at most 40 characters/],
@@ -85,22 +124,28 @@ test.each(
 
 test.each([
   ["1500 m", KM, "Give this in km, not in m."],
+  ["m 1500", KM, "Give this in km, not in m."],
+  ["about 1.5", KM, "Leave out “about”. Use digits only."],
   ["1:50000", KM, "That looks like a scale. Type a distance in km."],
   ["1：50000", KM, "That looks like a scale. Type a distance in km."],
   ["1/50000", KM, "Type a distance in km as a decimal, not as a fraction."],
   ["1.5 km", SCALE, "A scale has no unit. Leave out “km”."],
   ["1.5KM", SCALE, "A scale has no unit. Leave out “km”."],
   ["2:50000", SCALE, "A scale starts with 1: and has one number after it. Type that number."],
-  ["2.5", { ...SCALE, wholeScale: true }, "A scale needs a whole number, 1 or more."],
-  ["100000001", { ...SCALE, wholeScale: true }, "The number can be at most 100\u202F000\u202F000."],
+  ["2.5", { ...SCALE, limits: "wholeScale" }, "A scale needs a whole number, 1 or more."],
+  [
+    "100000001",
+    { ...SCALE, limits: "wholeScale" },
+    "The number can be at most 100\u202F000\u202F000.",
+  ],
 ])("%j is refused where it does not fit", (text, field, message) => {
   expect(readNumber(text, field)).toMatchObject({ status: "refused", message });
 });
 
 test("only unusual text is echoed", () => {
   expect(readNumber("1.5", KM).readAs).toBeNull();
-  expect(readNumber("1,5", KM).readAs).toBe("1.5 km");
-  expect(readNumber("50.000", KM).readAs).toBe("50 km");
+  expect(readNumber("1,5", KM).readAs).toBe("1.5\u00A0km");
+  expect(readNumber("50.000", KM).readAs).toBe("50\u00A0km");
   expect(readNumber("50.000", SCALE).readAs).toBe("1:50000");
 });
 
@@ -111,7 +156,7 @@ test.each([
   ]),
   ...["1:2 500 000", "1/50000", "2,500", "1 to 50", "10 00 000", "1'000'000"].map((text) => [
     text,
-    { ...SCALE, wholeScale: true },
+    { ...SCALE, limits: "wholeScale" },
   ]),
 ])("no error shows on the way to %j", (text, field) => {
   for (let length = 1; length <= text.length; length += 1) {
@@ -121,7 +166,7 @@ test.each([
 });
 
 test("text that cannot be mended is not taken as half typed", () => {
-  const texts = ["abc", "-3", "1.2.3", "2000000000", "1500 m", "0.1234567"];
+  const texts = ["abc", "-3", "1.2.3", "2000000000", "1500 m", "0.0000001"];
   expect(texts.filter((text) => readNumber(text, KM).halfTyped)).toEqual([]);
 });
 

@@ -2,72 +2,132 @@ import { reviewAnswer } from "@/domain/teaching/review";
 import { seededRandom } from "../support/random";
 import { answerOf, bank } from "../support/records";
 
-const CM = { mm: 0.1, cm: 1, m: 100, km: 100000 };
+// What a pupil would type after each slip, with its step. It is worked forwards in floats,
+// apart from the app's own code.
 
-/** What a pupil would type after each slip, worked forwards in floats, with its step. */
-function simulatedSlips(question) {
+const CM = { mm: 0.1, cm: 1, m: 100, km: 100000 };
+const UNCHANGED = { mm: 1, cm: 1, m: 1, km: 1 };
+const WRONG_UNITS = [UNCHANGED, { ...CM, km: 1000 }, { ...CM, km: 100 }, { ...CM, mm: 1 }];
+
+/** Everything goes by way of cm and 1:N, with the given sizes for the units. */
+function byWayOfCm({ type, scaleDenominator: n, mapValue, mapUnit, realValue, realUnit }, cm) {
+  const [map, real] = [mapValue * cm[mapUnit], realValue * cm[realUnit]];
+  return {
+    findReal: (map * n) / cm[realUnit],
+    findMap: real / n / cm[mapUnit],
+    findScale: real / map,
+  }[type];
+}
+
+function ratioSlips(question) {
   const { type, scaleDenominator: n, mapValue: map, mapUnit, realValue: real, realUnit } = question;
-  const work = (cm) =>
-    ({
-      findReal: (map * cm[mapUnit] * n) / cm[realUnit],
-      findMap: (real * cm[realUnit]) / n / cm[mapUnit],
-      findScale: (real * cm[realUnit]) / (map * cm[mapUnit]),
-    })[type];
-  const [mapCm, realCm, answer] = [map * CM[mapUnit], real * CM[realUnit], work(CM)];
-  const realStep = type === "findReal" ? 5 : 1;
-  const mapStep = type === "findMap" ? 5 : 1;
-  const methodSlips = {
+  const toMapUnit = CM[realUnit] / CM[mapUnit];
+  const unitStep = type === "findReal" ? 5 : 1;
+  // The short way starts from what one unit on the map stands for.
+  const perUnit = n / toMapUnit;
+  const method = {
     findReal: [
       [map / n, 2],
-      [n / CM[realUnit], 4],
+      [n / map, 2],
+      [map / perUnit, 2],
+      [perUnit, 4],
     ],
     findMap: [
       [real * n, 2],
-      [n / realCm, 2],
+      [n / (real * toMapUnit), 2],
+      [real * perUnit, 2],
+      [real * toMapUnit, 4],
     ],
     findScale: [
-      [realCm * mapCm, 2],
-      [mapCm / realCm, 2],
+      [real * toMapUnit * map, 2],
+      [map / (real * toMapUnit), 2],
       [map / real, 2],
-      [realCm, 4],
+      [real * toMapUnit, 4],
     ],
-  };
+  }[type];
+  // With 1 cm on the map there is no sum to get wrong.
+  const hasSum = type === "findMap" || map !== 1;
   return [
-    [work({ mm: 1, cm: 1, m: 1, km: 1 }), realUnit === "cm" ? mapStep : realStep],
-    [work({ ...CM, km: 1000 }), realStep],
-    [work({ ...CM, km: 100 }), realStep],
-    [work({ ...CM, mm: 1 }), mapStep],
-    [answer * 10, 4],
-    [answer / 10, 4],
-    [Math.round(answer), 5],
-    ...methodSlips[type],
+    ...(mapUnit === realUnit ? [] : WRONG_UNITS.map((cm) => [byWayOfCm(question, cm), unitStep])),
+    ...(hasSum ? [...method, [type === "findReal" ? map : real, 2]] : []),
+    ...(hasSum ? [10, 0.1].map((factor) => [answerOf(question) * factor, 4]) : []),
   ];
 }
 
-/** Diagnoses of the values that can be typed and are wrong, each with its expected step. */
+function keySlips(question) {
+  const { type, scaleKey: key } = question;
+  const [known, unknown] = type === "findReal" ? ["map", "real"] : ["real", "map"];
+  const [from, to] = [key[`${known}Value`], key[`${unknown}Value`]];
+  const first = CM[question[`${known}Unit`]] / CM[key[`${known}Unit`]];
+  const last = CM[key[`${unknown}Unit`]] / CM[question.answerUnit];
+  const length = question[`${known}Value`] * first;
+  const answer = answerOf(question);
+  if (length === from || (from === 1 && to === 1)) return [];
+  return [
+    [question[`${known}Value`], 2],
+    [answer / first, 1],
+    [answer / last, 5],
+    [((length * from) / to) * last, 2],
+    ...(from !== 1 && to !== 1
+      ? [
+          [length * to * last, 4],
+          [(length / from) * last, 4],
+        ]
+      : []),
+    // By way of 1:N, where the advice is to use the scale as it stands.
+    ...(first === 1 && last === 1 ? WRONG_UNITS.map((cm) => [byWayOfCm(question, cm), 2]) : []),
+    ...[10, 0.1].map((factor) => [answer * factor, 4]),
+  ];
+}
+
+function simulatedSlips(question) {
+  const { type, scaleKey, picture } = question;
+  const { along, start } = picture?.ruler ?? {};
+  const measured = along === "bar" ? scaleKey.mapValue : question.mapValue;
+  const error = (measured + start) / measured;
+  const growsWithReading = (type === "findReal") === (along === "route") && type !== "findScale";
+  return [
+    ...(scaleKey && type !== "findScale" ? keySlips : ratioSlips)(question),
+    ...(start ? [[answerOf(question) * (growsWithReading ? error : 1 / error), 1]] : []),
+  ];
+}
+
+/** Diagnoses of the values that can be typed and are wrong, with the steps of all that give them. */
 const diagnoseAll = (valuesOf) =>
-  bank.flatMap((question) =>
-    valuesOf(question)
+  bank.flatMap((question) => {
+    const slips = valuesOf(question)
       .map(([value, step]) => [Number(value.toFixed(6)), step])
-      .filter(([value]) => value > 0 && value <= 1e9)
-      .map(([value, expectedStep]) => ({ ...reviewAnswer(question, value), expectedStep }))
-      .filter(({ correct }) => !correct),
-  );
+      .filter(([value]) => value > 0 && value <= 1e9);
+    return slips
+      .map(([value, ownStep]) => ({
+        ...reviewAnswer(question, value),
+        ownStep,
+        steps: slips.filter(([other]) => other === value).map(([, step]) => step),
+      }))
+      .filter(({ correct }) => !correct);
+  });
 
 // The snapshots hold the figures that docs/rules.md reports.
-test("at least 95% of simulated slips get the right step", () => {
+test("at least 98% of simulated slips get the right step", () => {
   const all = diagnoseAll(simulatedSlips);
-  const right = all.filter(({ diagnosis, expectedStep }) => diagnosis.step === expectedStep);
-  expect(right.length / all.length).toBeGreaterThanOrEqual(0.95);
-  expect([right.length, all.length]).toMatchInlineSnapshot(`
-[
-  1391,
-  1421,
-]
-`);
+  // Where two slips give one number, nothing can tell which was made, so either step is right.
+  const right = all.filter(({ diagnosis, steps }) => steps.includes(diagnosis.step));
+  const own = all.filter(({ diagnosis, ownStep }) => diagnosis.step === ownStep);
+  if (process.env.SHOW)
+    console.log(
+      all
+        .filter((x) => !right.includes(x))
+        .map(
+          (x) =>
+            `${x.solution.problem.id} ${x.given} want ${x.steps} got ${x.diagnosis.step} ${x.diagnosis.sum} ${x.diagnosis.advice?.slice(0, 40)}`,
+        )
+        .join("\n"),
+    );
+  expect(right.length / all.length).toBeGreaterThanOrEqual(0.98);
+  expect(`${right.length}, and ${own.length} strictly, of ${all.length}`).toMatchInlineSnapshot();
 });
 
-test("under 2% of random wrong answers are given a cause", () => {
+test("under 1% of random wrong answers are given a cause", () => {
   const random = seededRandom(7);
   const guessers = {
     far: (answer) => Number((answer * 10 ** (random() * 6 - 3)).toPrecision(3)),
@@ -78,15 +138,15 @@ test("under 2% of random wrong answers are given a cause", () => {
     const all = diagnoseAll((question) =>
       Array.from({ length: 25 }, () => [guess(answerOf(question))]),
     );
-    const explained = all.filter(({ diagnosis }) => diagnosis.cause);
-    expect(explained.length / all.length).toBeLessThan(0.02);
+    const explained = all.filter(({ diagnosis }) => diagnosis.advice);
+    expect([name, explained.length / all.length < 0.01]).toEqual([name, true]);
     return `${name}: ${explained.length} of ${all.length}`;
   });
   expect(counts).toMatchInlineSnapshot(`
 [
-  "far: 26 of 4749",
-  "near: 13 of 4765",
-  "whole: 34 of 4799",
+  "far: 22 of 4749",
+  "near: 5 of 4765",
+  "whole: 36 of 4799",
 ]
 `);
 });

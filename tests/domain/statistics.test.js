@@ -1,7 +1,4 @@
-import * as fc from "fast-check";
-import { drawQuestions } from "@/domain/session";
 import { accuracyPercent, findWeakTypes, tallyAttempts } from "@/domain/statistics";
-import { seededRandom } from "../support/random";
 
 const score = ([correct, answered]) => ({ correct, answered });
 
@@ -32,21 +29,4 @@ test("a reset time with no id scopes by date", () => {
     correct: true,
   }));
   expect(tallyAttempts(attempts, undefined, "2026-02-01").mixed.answered).toBe(1);
-});
-
-test("a session draws without repeats, and takes a short pool whole", () => {
-  fc.assert(
-    fc.property(fc.uniqueArray(fc.nat()), fc.nat(25), fc.nat(), (pool, length, seed) => {
-      const drawn = drawQuestions(pool, length, seededRandom(seed));
-      expect(new Set(drawn).size).toBe(Math.min(length, pool.length));
-      expect(pool).toEqual(expect.arrayContaining(drawn));
-    }),
-  );
-});
-
-test("every question is as likely to come first", () => {
-  const random = seededRandom(3);
-  const firsts = [0, 0, 0, 0];
-  for (let draw = 0; draw < 8000; draw += 1) firsts[drawQuestions([0, 1, 2, 3], 2, random)[0]] += 1;
-  expect(Math.max(...firsts) - Math.min(...firsts)).toBeLessThan(200);
 });

@@ -10,6 +10,7 @@ export function fraction(value) {
 
 export const times = ([a, b], [c, d]) => [a * c, b * d];
 export const over = ([a, b], [c, d]) => [a * d, b * c];
+export const minus = ([a, b], [c, d]) => [a * d - c * b, b * d];
 export const isEqual = ([a, b], [c, d]) => a * d === c * b;
 export const toFloat = ([a, b]) => Number(a) / Number(b);
 
@@ -20,7 +21,10 @@ export const inCm = (value, unit = "cm") => times(fraction(value), CM[unit]);
 export function expectedAnswer(question) {
   const map = inCm(question.mapValue, question.mapUnit);
   const real = inCm(question.realValue, question.realUnit);
-  const scale = fraction(question.scaleDenominator);
+  const key = question.scaleKey;
+  const scale = key
+    ? over(inCm(key.realValue, key.realUnit), inCm(key.mapValue, key.mapUnit))
+    : fraction(question.scaleDenominator);
   if (question.type === "findScale") return over(real, map);
   const cm = question.type === "findMap" ? over(real, scale) : times(map, scale);
   return over(cm, CM[question.answerUnit]);

@@ -3,16 +3,21 @@ import { isCorrect } from "../grading";
 import { formatAnswer, solveQuestion } from "../solve";
 import { diagnose } from "./diagnose";
 
-/** Everything that the screens say about one answer to one question. */
-export function reviewAnswer(question, answeredValue) {
+/** What the screens say about a question where there is no answer to look back on. */
+export function reviewQuestion(question) {
   const solution = solveQuestion(question);
+  return { solution, expected: formatAnswer(solution) };
+}
+
+/** What they say about one answer. It is `given` only where it differs from the right one. */
+export function reviewAnswer(question, answeredValue) {
+  const { solution, expected } = reviewQuestion(question);
   const correct = isCorrect(solution, answeredValue);
   return {
     solution,
+    expected,
     correct,
-    isExact: solution.shown.eq(answeredValue),
-    given: formatQuantity(answeredValue, solution.unit),
-    expected: formatAnswer(solution),
+    given: solution.shown.eq(answeredValue) ? null : formatQuantity(answeredValue, solution.unit),
     diagnosis: correct ? null : diagnose(solution, answeredValue),
   };
 }

@@ -1,6 +1,19 @@
+import { formatNumber, formatQuantity, formatUnitFact } from "../format";
 import { formatAnswer } from "../solve";
-import { formatNumber, formatQuantity, formatUnitFact, printable } from "../format";
-import { CM_PER_UNIT, toCm } from "../units";
+import { changeUnit } from "../units";
+import { isOne, valueOf } from "../work/pieces";
+import { STEP } from "../work/plan";
+import { writeWork } from "./figures";
+import {
+  equationText,
+  figureText,
+  lengthText,
+  namesOf,
+  numberText,
+  placesText,
+  reasonFor,
+  sumText,
+} from "./wording";
 
 const STEP_TITLES = [
   "Unify the units",
@@ -13,117 +26,134 @@ const STEP_TITLES = [
 const say = (text) => ({ text, isEquation: false });
 const equation = (text) => ({ text, isEquation: true });
 
-const cm = (value) => formatQuantity(value, "cm");
-const prints = (value) => printable(value).eq(value);
-const equalsSign = (isExact) => (isExact ? "=" : "≈");
+/** A step is a list of parts. A part is some lines, and the piece of work that they write out. */
+const told = (...lines) => ({ lines });
 
-/** One change of unit, to or from cm, always by a whole factor. */
-function unitChange({ value, from, to, result, isExact = true }) {
-  const otherUnit = from === "cm" ? to : from;
-  const factor = otherUnit === "mm" ? 10 : CM_PER_UNIT[otherUnit];
-  const operator = CM_PER_UNIT[from] > CM_PER_UNIT[to] ? "×" : "÷";
-  const sum = `${formatNumber(value)} ${operator} ${formatNumber(factor)}`;
-  return equation(
-    `${formatUnitFact(otherUnit)}, so ${sum} ${equalsSign(isExact)} ${formatQuantity(result, to)}`,
+function readingLines(written, solution) {
+  const { left: end, right: start, result } = written;
+  const what = solution.problem.picture.ruler.along === "bar" ? "One segment" : "The route";
+  const marks = `${what} runs from ${figureText(start)} to ${figureText(end)} on the ruler`;
+  return start.value.eq(0)
+    ? [say(`${marks}, so it is ${figureText(result)} long.`)]
+    : [say(`${marks}, so`), equation(equationText(written, solution))];
+}
+
+function conversionLines(written, solution) {
+  const { step, left, operator, result } = written;
+  const fact = formatUnitFact(left.unit, result.unit);
+  const task = step === STEP.unify ? [say(`Change ${figureText(left)} to ${result.unit}.`)] : [];
+  return operator === "×" && left.value.eq(1) && left.isExact
+    ? [...task, equation(fact)]
+    : [...task, say(`${fact}, so`), equation(equationText(written, solution))];
+}
+
+function partOf(written, solution) {
+  const write = { read: readingLines, convert: conversionLines }[written.kind];
+  return {
+    written,
+    lines: write?.(written, solution) ?? [equation(equationText(written, solution))],
+  };
+}
+
+function alreadyUnified(solution) {
+  const { route, known, problem } = solution;
+  if (route === "key") return "The units already match the scale’s.";
+  if (route === "compare") return `Both distances are already in ${known.unit}.`;
+  return problem.type === "findReal" && known.unit !== "cm"
+    ? `A ratio works in any unit, so keep ${lengthText(known)} as it is.`
+    : `The ${namesOf(solution).known} is already in ${known.unit}: ${lengthText(known)}.`;
+}
+
+/** The formula, with the name of the known distance in it or its number. */
+function formulaOf(solution, known) {
+  const { route, from, to, problem } = solution;
+  const { wanted } = namesOf(solution);
+  if (route === "compare") return `N = ${known} ÷ map distance`;
+  if (route === "ratio") return `${wanted} = ${known} ${problem.type === "findReal" ? "×" : "÷"} N`;
+  const counted = isOne(from) ? known : `${known} ÷ ${numberText(from)}`;
+  return isOne(to)
+    ? `${wanted} in ${to.unit} = ${counted}`
+    : `${wanted} = ${counted} × ${lengthText(to)}`;
+}
+
+function whyNoSum(solution) {
+  const { route, known, map, n, from, to } = solution;
+  if (route === "compare") {
+    return `The map distance is ${lengthText(map)}, so N is just the real distance in ${map.unit}.`;
+  }
+  if (route === "ratio") {
+    return isOne(n)
+      ? "At 1:1 the map and the ground are the same size."
+      : `The map distance is ${lengthText(known)}, so the real distance is just N\u00A0${known.unit}.`;
+  }
+  return isOne(to)
+    ? `${lengthText(from)} stands for ${lengthText(to)}, so the number stays the same.`
+    : `The scale itself says what ${lengthText(from)} stands for.`;
+}
+
+function sumSteps(solution, sums, computed) {
+  const { route, from, to } = solution;
+  const { known, wanted } = namesOf(solution);
+  const formula = equation(formulaOf(solution, route === "key" ? `number of ${from.unit}` : known));
+  const outcome = equation(`${wanted} = ${figureText(computed)}`);
+  if (sums.length === 0) {
+    return [
+      [told(formula, say(whyNoSum(solution)))],
+      [told(say("There is no sum to write."))],
+      [told(outcome)],
+    ];
+  }
+
+  const [first] = sums;
+  const needs = { count: from, repeat: to };
+  const kinds = route === "key" ? ["count", "repeat"].filter((kind) => !isOne(needs[kind])) : [];
+  const reasons = (kinds.length > 0 ? kinds : [first.kind]).map((kind) =>
+    reasonFor(kind, solution),
   );
-}
-
-const changeToCm = (value, unit) =>
-  unit === "cm" ? [] : [unitChange({ value, from: unit, to: "cm", result: toCm(value, unit) })];
-
-function unify(name, value, unit) {
-  const given = formatQuantity(value, unit);
-  return unit === "cm"
-    ? [say(`The ${name} is already in cm: ${given}.`)]
-    : [say(`Change the ${name}, ${given}, to cm.`), ...changeToCm(value, unit)];
-}
-
-const unifyMap = ({ mapValue, mapUnit }) => unify("map distance", mapValue, mapUnit);
-const unifyReal = ({ realValue, realUnit }) => unify("real distance", realValue, realUnit);
-
-function scaleAsRatio({ scaleGivenAs, scaleKey, scaleDenominator }) {
-  const ratio = formatQuantity(scaleDenominator);
-  const n = formatNumber(scaleDenominator);
-  if (scaleGivenAs === "fraction") return [say(`The fraction 1/${n} is the scale ${ratio}.`)];
-  if (!scaleKey) return [];
-
-  const { mapValue, mapUnit, realValue, realUnit } = scaleKey;
-  const key = `${formatQuantity(mapValue, mapUnit)} stands for ${formatQuantity(realValue, realUnit)}`;
+  const isReordered = sums.length === 2 && first.kind === "repeat";
+  const parts = sums.map((written) => partOf(written, solution));
   return [
-    say(`First write the scale as 1:N. On this map, ${key}.`),
-    ...changeToCm(mapValue, mapUnit),
-    ...changeToCm(realValue, realUnit),
-    equation(
-      `${cm(toCm(realValue, realUnit))} ÷ ${cm(toCm(mapValue, mapUnit))} = ${n}, so the scale is ${ratio}`,
+    [told(formula, say(reasons.join(" ")))],
+    [told(equation(substituted(solution, first)))],
+    [
+      ...(isReordered ? [told(say("Multiply first, so that nothing is rounded on the way."))] : []),
+      ...parts,
+      // A count of exactly 1 leaves nothing to multiply.
+      ...(sums[sums.length - 1].result.value.eq(computed.value) ? [] : [told(outcome)]),
+    ],
+  ];
+}
+
+function substituted(solution, first) {
+  if (solution.route !== "key") return `${namesOf(solution).wanted} = ${sumText(first)}`;
+  const { known, from } = solution;
+  return formulaOf(solution, formatNumber(changeUnit(valueOf(known), known.unit, from.unit)));
+}
+
+function lastStep(solution, conversions, last) {
+  const { unit, places, shown } = solution;
+  const rounding = last.value.eq(shown) ? [] : [say(`Round to ${placesText(places)}.`)];
+  if (!unit) {
+    const ratio = equation(`The scale is ${formatAnswer(solution)}`);
+    return [told(...rounding, ratio, say("A scale has no unit."))];
+  }
+  return [
+    ...(conversions.length > 0 ? conversions : [told(say(`Already in ${unit}.`))]),
+    ...rounding.map((line) =>
+      told(line, equation(`${figureText(last)} ≈\u00A0${formatQuantity(shown, unit)}`)),
     ),
   ];
 }
 
-function toAnswerUnit({ unit, exact, shown }, resultCm) {
-  const isExact = shown.eq(exact) && prints(resultCm);
-  if (unit !== "cm") {
-    return [unitChange({ value: resultCm, from: "cm", to: unit, result: shown, isExact })];
-  }
-  const answer = formatAnswer({ unit, exact, shown });
-  return [say(`The answer is wanted in cm, so there is nothing to convert: ${answer}.`)];
-}
-
-function distanceSteps(solution, { unknown, formula, why, unifyKnown, sum, resultCm }) {
-  const { problem, scale } = solution;
+/** The five steps, each { number, title, parts }. */
+export function workingSteps(solution) {
+  const { pieces, last } = writeWork(solution);
+  const inStep = (step) => pieces.filter((written) => written.step === step);
+  const partsOf = (step) => inStep(step).map((written) => partOf(written, solution));
+  const unifying = partsOf(STEP.unify);
   return [
-    [...scaleAsRatio(problem), ...unifyKnown(problem)],
-    [
-      equation(`${unknown} = ${formula}`),
-      say(scale.eq(1) ? "At 1:1 the map and the ground are the same size." : why),
-    ],
-    [equation(`${unknown} = ${sum}`)],
-    [equation(`${unknown} ${equalsSign(prints(resultCm))} ${cm(resultCm)}`)],
-    toAnswerUnit(solution, resultCm),
-  ];
+    unifying.length > 0 ? unifying : [told(say(alreadyUnified(solution)))],
+    ...sumSteps(solution, inStep(STEP.compute), inStep(STEP.finish)[0]?.left ?? last),
+    lastStep(solution, partsOf(STEP.finish), last),
+  ].map((parts, index) => ({ number: index + 1, title: STEP_TITLES[index], parts }));
 }
-
-const LINES_BY_TYPE = {
-  findReal(solution) {
-    const n = formatNumber(solution.scale);
-    return distanceSteps(solution, {
-      unknown: "real distance",
-      formula: "map distance × N",
-      why: `The ground is ${n} times larger than the map, so multiply.`,
-      unifyKnown: unifyMap,
-      sum: `${cm(solution.mapCm)} × ${n}`,
-      resultCm: solution.realCm,
-    });
-  },
-  findMap(solution) {
-    const n = formatNumber(solution.scale);
-    return distanceSteps(solution, {
-      unknown: "map distance",
-      formula: "real distance ÷ N",
-      why: `The map is ${n} times smaller than the ground, so divide.`,
-      unifyKnown: unifyReal,
-      sum: `${cm(solution.realCm)} ÷ ${n}`,
-      resultCm: solution.mapCm,
-    });
-  },
-  findScale: (solution) => [
-    [...unifyMap(solution.problem), ...unifyReal(solution.problem)],
-    [
-      equation("N = real distance ÷ map distance"),
-      say("N is how many times the map distance fits into the real distance, so divide."),
-    ],
-    [equation(`N = ${cm(solution.realCm)} ÷ ${cm(solution.mapCm)}`)],
-    [equation(`N ${equalsSign(prints(solution.scale))} ${formatNumber(solution.scale)}`)],
-    [
-      ...(solution.shown.eq(solution.exact) ? [] : [say("Round N to a whole number.")]),
-      equation(`The scale is ${formatAnswer(solution)}`),
-      say("A scale has no unit, because both distances were in cm and the cm cancel."),
-    ],
-  ],
-};
-
-export const workingSteps = (solution) =>
-  LINES_BY_TYPE[solution.problem.type](solution).map((lines, index) => ({
-    number: index + 1,
-    title: STEP_TITLES[index],
-    lines,
-  }));

@@ -4,8 +4,12 @@ const UNGROUPED = /^\d*$/;
 const GROUPED_IN_THREES = /^[1-9]\d{0,2}([ ',.])\d{3}(\1\d{3})*$/;
 const GROUPED_IN_LAKHS = /^[1-9]\d?([ ',.])(\d{2}\1)+\d{3}$/;
 const FRACTION = /^(\d*|(\d{3} )+\d{1,3})$/;
-const DECIMAL_OR_GROUPED = /^[1-9]\d{0,2}([.,])\d{3}$/;
-const LOOSELY_GROUPED = /^[1-9]\d{3,5}[.,]000$/;
+const DECIMAL_OR_GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
+// Nobody ends a scale's decimals with a zero, so the mark is probably a misplaced group.
+const LOOSELY_GROUPED_SCALE = /^[1-9]\d*[.,]\d*0$/;
+const LOOSELY_GROUPED_DISTANCE = /^[1-9]\d*([.,])(\d{3}|0{4,})$/;
+// A decimal keypad has no colon, so 1.25000 may stand for 1:25000.
+const RATIO_WITHOUT_COLON = /^1[., ]([1-9][\d ,.']+)$/;
 
 const digitsOf = (text) => text.replace(/\D/g, "");
 
@@ -16,21 +20,33 @@ function splitAtDecimalMark(text) {
   return parts.length === 2 ? parts : [text, ""];
 }
 
-/** Every value that digits and marks can mean: none if malformed, two if ambiguous. */
-export function possibleValues(digitsAndMarks, { isScale, getDecimalMark }) {
-  const text = digitsAndMarks.trim().replace(/ ?([.,٫']) ?/g, "$1");
+function asDecimal(text) {
   const [whole, fraction] = splitAtDecimalMark(text);
   const isWellFormed =
     [UNGROUPED, GROUPED_IN_THREES, GROUPED_IN_LAKHS].some((form) => form.test(whole)) &&
     FRACTION.test(fraction);
-  if (!isWellFormed) return [];
+  return isWellFormed ? [Decimal(`0${digitsOf(whole)}.${digitsOf(fraction)}0`)] : [];
+}
 
-  const asDecimal = Decimal(`0${digitsOf(whole)}.${digitsOf(fraction)}0`);
-  const asGrouped = Decimal(digitsOf(text));
-  const doubtfulMark = text.match(DECIMAL_OR_GROUPED)?.[1];
-  if (doubtfulMark && isScale) return [asGrouped];
-  const isAmbiguous = isScale
-    ? LOOSELY_GROUPED.test(text)
-    : doubtfulMark && doubtfulMark !== getDecimalMark();
-  return isAmbiguous ? [asDecimal, asGrouped] : [asDecimal];
+const asGrouped = (text) => Decimal(digitsOf(text));
+
+const tidy = (text) => text.trim().replace(/ ?([.,٫']) ?/g, "$1");
+
+/** Every value that digits and marks can mean: none if malformed, two if ambiguous. */
+export function possibleValues(digitsAndMarks, { isScale, getDecimalMark }) {
+  const text = tidy(digitsAndMarks);
+  if (isScale && DECIMAL_OR_GROUPED.test(text)) return [asGrouped(text)];
+  const mark = text.match(LOOSELY_GROUPED_DISTANCE)?.[1];
+  const mayBeGrouped = isScale
+    ? LOOSELY_GROUPED_SCALE.test(text)
+    : mark && mark !== getDecimalMark();
+  return [...asDecimal(text), ...(mayBeGrouped ? [asGrouped(text)] : [])];
+}
+
+/** The N of a scale whose first mark may stand for the colon. A well-grouped number has none. */
+export function valuesAfterMissingColon(digitsAndMarks) {
+  const text = tidy(digitsAndMarks);
+  const rest = text.match(RATIO_WITHOUT_COLON)?.[1];
+  if (!rest || GROUPED_IN_THREES.test(text) || GROUPED_IN_LAKHS.test(text)) return [];
+  return possibleValues(rest, { isScale: true }).filter((value) => value.mod(1).eq(0));
 }

@@ -1,0 +1,45 @@
+import { runsOn } from "../decimal";
+import { ROUNDED_DIGITS } from "../format";
+import { isIdle, isPiece, piecesOf, valueOf } from "../work/pieces";
+
+/** A product always ends. Only a quotient, and what is worked from it, may need rounding. */
+const isRounded = (amount) =>
+  runsOn(valueOf(amount)) &&
+  piecesOf(amount).some(
+    (part) => part.kind !== "convert" && part.operator === "÷" && !isIdle(part),
+  );
+
+/** Enough digits that the last figure rounds to the answer: 48 780.49, and not 48 780.5. */
+function digitsNeeded({ exact, places, shown }, rounded) {
+  let digits = Math.max(ROUNDED_DIGITS, ...rounded.map((part) => valueOf(part).e + 1));
+  while (!exact.prec(digits).round(places).eq(shown)) digits += 1;
+  return digits;
+}
+
+/**
+ * The work as it is written down. `pieces` are { kind, step, left, operator, right, result },
+ * in order, and `last` is the figure that they end in. A figure is { value, unit, isExact }.
+ */
+export function writeWork(solution) {
+  const parts = piecesOf(solution.work);
+  const rounded = parts.filter(isRounded);
+  const digits = rounded.length > 0 && digitsNeeded(solution, rounded);
+  function figureOf(amount) {
+    const isExact = !isPiece(amount) || !rounded.includes(amount);
+    const value = valueOf(amount);
+    return { value: isExact ? value : value.prec(digits), unit: amount.unit, isExact };
+  }
+  const pieces = parts
+    .filter((part) => !isIdle(part))
+    // A bar is measured before anything is converted.
+    .sort((a, b) => (b.kind === "read") - (a.kind === "read"))
+    .map((part) => ({
+      kind: part.kind,
+      step: part.step,
+      left: figureOf(part.left),
+      operator: part.operator,
+      right: figureOf(part.right),
+      result: figureOf(part),
+    }));
+  return { pieces, last: figureOf(solution.work) };
+}
