@@ -3,12 +3,14 @@ import { Tabs } from "expo-router/js-tabs";
 import { useSelector } from "react-redux";
 import { BottomTabs } from "@/components/shell/BottomTabs";
 import { TabScene } from "@/components/shell/TabScene";
+import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
 import { selectOpenMistakeCount } from "@/store/selectors";
 
 const SCREEN_OPTIONS = { headerShown: false };
 
 function MainTabBar({ state, navigation }) {
   const openMistakes = useSelector(selectOpenMistakeCount);
+  if (useIsKeyboardOpen()) return null;
   return (
     <BottomTabs
       selected={state.routes[state.index].name}

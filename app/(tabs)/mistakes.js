@@ -1,17 +1,17 @@
-import { useDeferredValue, useMemo, useState } from "react";
+import { useCallback } from "react";
 import { Button } from "@/components/Button";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { TitleBar } from "@/components/TitleBar";
 import { MistakeCard } from "@/components/mistakes/MistakeCard";
 import { MistakeFilters } from "@/components/mistakes/MistakeFilters";
 import { Body, Footer, ListBody, Screen } from "@/components/Screen";
-import { DEFAULT_MISTAKE_FILTER, matchesMistakeFilter } from "@/domain/mistakes";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useMistakeFilter } from "@/hooks/useMistakeFilter";
 import { useStartDrill } from "@/hooks/useStartDrill";
-import { startRedo } from "@/store/drillActions";
 import { removeMistake } from "@/store/recordActions";
 import { selectMistakeRows } from "@/store/selectors";
+import { startAlike, startRedo } from "@/store/startActions";
 
 const REMOVE_DIALOG = {
   title: "Remove this mistake?",
@@ -21,33 +21,43 @@ const REMOVE_DIALOG = {
 
 const idOfRow = ({ question }) => question.id;
 
-function MistakeList({ rows }) {
-  const [filter, setFilter] = useState(DEFAULT_MISTAKE_FILTER);
-  const shown = useMemo(
-    () => rows.filter((row) => matchesMistakeFilter(row, filter)),
-    [rows, filter],
+function NoneShown({ rows, filter }) {
+  const isAllMastered =
+    filter.status === "open" && rows.every(({ mistake }) => mistake.status === "mastered");
+  return isAllMastered ? (
+    <EmptyNotice
+      icon="ribbon-outline"
+      title="Every mistake mastered. Well done!"
+      hint="Start a new drill, or choose Mastered to look back."
+    />
+  ) : (
+    <EmptyNotice
+      icon="funnel-outline"
+      title="No mistakes match these filters"
+      hint="Choose another status, type or source."
+    />
   );
-  // A chip answers at once, and its rows follow without blocking the next tap.
-  const drawn = useDeferredValue(shown);
+}
+
+function MistakeList({ rows }) {
+  const { filter, setFilter, shown, listKey } = useMistakeFilter(rows);
   const remove = useConfirmedAction(removeMistake, REMOVE_DIALOG);
   const start = useStartDrill();
+  const tryAlike = useCallback((question) => start(startAlike(question)), [start]);
 
   return (
     <>
       <ListBody
-        data={drawn}
+        key={listKey}
+        data={shown}
+        shortestRow={240}
         keyExtractor={idOfRow}
-        renderItem={({ item }) => <MistakeCard {...item} onRemove={remove} />}
+        renderItem={({ item }) => <MistakeCard {...item} onRemove={remove} onTryAlike={tryAlike} />}
+        ListHeaderComponentStyle={null}
         ListHeaderComponent={
           <MistakeFilters filter={filter} onChange={setFilter} matchCount={shown.length} />
         }
-        ListEmptyComponent={
-          <EmptyNotice
-            icon="funnel-outline"
-            title="No mistakes match these filters"
-            hint="Choose another status, type or source."
-          />
-        }
+        ListEmptyComponent={<NoneShown rows={rows} filter={filter} />}
       />
       <Footer>
         <Button

@@ -1,3 +1,4 @@
+import { router } from "expo-router";
 import { useMemo, useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
@@ -5,13 +6,14 @@ import { Segments } from "@/components/Choices";
 import { TitleBar } from "@/components/TitleBar";
 import { TypeCards } from "@/components/practice/TypeCards";
 import { Body, Footer, Screen } from "@/components/Screen";
+import { SpokenLine } from "@/components/SpokenLine";
 import { pluralise } from "@/domain/format";
 import { matchesKind, SOURCE_NAMES, TYPE_NAMES } from "@/domain/questionTypes";
 import { SESSION_LENGTHS } from "@/domain/session";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useStartDrill } from "@/hooks/useStartDrill";
-import { startPractice } from "@/store/drillActions";
 import { selectLastLength, selectQuestions, selectTally } from "@/store/selectors";
+import { startPractice } from "@/store/startActions";
 import { layout } from "@/theme";
 
 const countOf = (questions, kind) =>
@@ -24,11 +26,11 @@ const bankCountsOf = (questions) =>
 
 function PoolNotice({ poolSize }) {
   return (
-    <AppText variant="label" tone="warning" aria-live="polite" style={layout.centred}>
+    <SpokenLine variant="label" tone="warning" style={layout.centred}>
       {poolSize === 0
         ? "No questions of this type yet"
         : `Only ${pluralise(poolSize, "question")} available, so the session will be shorter.`}
-    </AppText>
+    </SpokenLine>
   );
 }
 
@@ -45,7 +47,14 @@ export default function PracticeScreen() {
 
   return (
     <Screen>
-      <TitleBar title="Practice" />
+      <TitleBar title="Practice">
+        <Button
+          kind="plain"
+          icon="bulb-outline"
+          title="How scale works"
+          onPress={() => router.navigate("/how-scale-works")}
+        />
+      </TitleBar>
       <Body>
         <TypeCards value={type} onChange={setType} bankCounts={bankCounts} tally={tally} />
         <Segments

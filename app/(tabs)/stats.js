@@ -1,6 +1,5 @@
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
-import { Deferred } from "@/components/Deferred";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { TitleBar } from "@/components/TitleBar";
 import { Body, Screen } from "@/components/Screen";
@@ -9,13 +8,13 @@ import { TypeAccuracy } from "@/components/stats/TypeAccuracy";
 import { WeakTypes } from "@/components/stats/WeakTypes";
 import { StatTiles } from "@/components/StatTiles";
 import { formatNumber } from "@/domain/format";
-import { accuracyPercent } from "@/domain/statistics";
+import { accuracyPercent, accuracyTone } from "@/domain/statistics";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useStartDrill } from "@/hooks/useStartDrill";
-import { startPractice } from "@/store/drillActions";
 import { resetStatistics } from "@/store/recordActions";
 import { selectLastLength, selectSessionHistory, selectTally } from "@/store/selectors";
+import { startPractice } from "@/store/startActions";
 
 const RESET_DIALOG = {
   title: "Reset statistics?",
@@ -30,7 +29,12 @@ function Totals({ score, completedCount }) {
       <StatTiles
         tiles={[
           { label: "Answered", value: answered, tone: "primary", testID: "total-answered" },
-          { label: "Accuracy", value: `${accuracyPercent(score)}%`, tone: "correct" },
+          {
+            label: "Accuracy",
+            value: `${accuracyPercent(score)}%`,
+            tone: accuracyTone(score),
+            testID: "accuracy",
+          },
           { label: "Sessions completed", value: formatNumber(completedCount), tone: "neutral" },
         ]}
       />
@@ -63,10 +67,9 @@ export default function StatsScreen() {
               onPractise={(type) => start(startPractice({ type, source: "both", length }))}
             />
             <TypeAccuracy tally={tally} />
-            <Deferred>
-              <RecentSessions sessions={recent} />
-              <Button kind="tinted" tone="wrong" title="Reset statistics" onPress={reset} />
-            </Deferred>
+
+            <RecentSessions sessions={recent} />
+            <Button kind="tinted" tone="wrong" title="Reset statistics" onPress={reset} />
           </>
         )}
       </Body>

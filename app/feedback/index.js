@@ -1,5 +1,4 @@
-import { useLocalSearchParams } from "expo-router";
-import { useState } from "react";
+import { router } from "expo-router";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
 import { Announced } from "@/components/Announced";
@@ -8,7 +7,6 @@ import { Button } from "@/components/Button";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { FeedbackCard } from "@/components/feedback/FeedbackCard";
 import { FeedbackForm } from "@/components/feedback/FeedbackForm";
-import { QuestionPicker } from "@/components/feedback/QuestionPicker";
 import { TitleBar } from "@/components/TitleBar";
 import { Footer, ListBody, Screen } from "@/components/Screen";
 import { goBackOr } from "@/services/navigation.service";
@@ -16,7 +14,7 @@ import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFeedbackForm } from "@/hooks/useFeedbackForm";
 import { openShareSheet } from "@/services/share.service";
 import { deleteFeedback } from "@/store/recordActions";
-import { selectFeedbackRows, selectQuestions } from "@/store/selectors";
+import { selectFeedbackRows } from "@/store/selectors";
 import { layout } from "@/theme";
 
 const SAVED_MESSAGE = "Saved on this device. Use Share to pass it on.";
@@ -28,36 +26,25 @@ const DELETE_DIALOG = {
 };
 
 export default function FeedbackScreen() {
-  const form = useFeedbackForm(useLocalSearchParams().question);
+  const form = useFeedbackForm();
   const rows = useSelector(selectFeedbackRows);
-  const questions = useSelector(selectQuestions);
   const remove = useConfirmedAction(deleteFeedback, DELETE_DIALOG);
-  const [isPicking, setIsPicking] = useState(false);
+  const wasJustSaved = rows.length > 0 && rows[0].entry.id === form.savedId;
 
-  if (isPicking) {
-    const pick = (questionId) => {
-      form.change({ questionId });
-      setIsPicking(false);
-    };
-    return (
-      <Screen>
-        <TitleBar title="Link a question" onBack={() => setIsPicking(false)} />
-        <QuestionPicker questions={questions} onPick={pick} />
-      </Screen>
-    );
-  }
   return (
     <Screen>
       <TitleBar title="Feedback" onBack={() => goBackOr("/more")} />
       <ListBody
         data={rows}
+        // The form above takes half of the screen.
+        shortestRow={300}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => (
           <FeedbackCard {...item} onShare={openShareSheet} onDelete={remove} />
         )}
         ListHeaderComponent={
           <View style={layout.stack}>
-            <FeedbackForm form={form} onPickQuestion={() => setIsPicking(true)} />
+            <FeedbackForm form={form} onPickQuestion={() => router.navigate("/feedback/link")} />
             <Heading>Past feedback</Heading>
           </View>
         }
@@ -70,7 +57,7 @@ export default function FeedbackScreen() {
         }
       />
       <Footer>
-        {form.wasJustSaved && (
+        {wasJustSaved && (
           <Announced message={SAVED_MESSAGE}>
             <AppText variant="label" tone="correct" style={layout.centred}>
               {SAVED_MESSAGE}

@@ -1,31 +1,26 @@
 import { useLocalSearchParams } from "expo-router";
-import { useRef } from "react";
-import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
-import { Card, TintedBox } from "@/components/Card";
+import { Card } from "@/components/Card";
 import { Segments } from "@/components/Choices";
 import { ErrorLine } from "@/components/ErrorLine";
-import { TitleBar } from "@/components/TitleBar";
-import { DistanceField } from "@/components/NumberField";
+import { BothDistances, ScaleAndDistance } from "@/components/questions/GivenFields";
+import { QuestionPreview } from "@/components/questions/QuestionPreview";
 import { Body, Footer, Screen } from "@/components/Screen";
 import { TextField } from "@/components/TextField";
+import { TitleBar } from "@/components/TitleBar";
 import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
-import { goBackOr } from "@/services/navigation.service";
 import { useQuestionForm } from "@/hooks/useQuestionForm";
-import { useSettled } from "@/hooks/useSettled";
+import { goBackOr } from "@/services/navigation.service";
 
-const TYPE_OPTIONS = Object.fromEntries(DRILL_TYPES.map((type) => [type, TYPE_NAMES[type]]));
+// Two lines each, so that the three fit one row.
+const TYPES = Object.fromEntries(
+  DRILL_TYPES.map((type) => [type, TYPE_NAMES[type].replace(/ (\w+)$/, "\n$1")]),
+);
+const GIVENS = { distances: "Both distances", scale: "The scale" };
 
 export default function QuestionEditorScreen() {
   const form = useQuestionForm(useLocalSearchParams().id);
-  const isSettled = useSettled();
-  const mapInput = useRef(null);
-  const realInput = useRef(null);
-  const noteInput = useRef(null);
-  // The focus scrolls the field that needs mending into view.
-  const save = () =>
-    ({ map: mapInput, real: realInput, note: noteInput })[form.save()]?.current.focus();
-
+  const { choices, choose, fields } = form;
   return (
     <Screen>
       <TitleBar
@@ -37,37 +32,36 @@ export default function QuestionEditorScreen() {
           <Segments
             showLabel
             label="Type"
-            options={TYPE_OPTIONS}
-            value={form.type}
-            onChange={form.setType}
+            options={TYPES}
+            value={choices.type}
+            onChange={(type) => choose({ type })}
           />
-          <DistanceField ref={mapInput} testID="map-input" label="Map distance" field={form.map} />
-          <DistanceField
-            ref={realInput}
-            testID="real-input"
-            label="Real distance"
-            field={form.real}
-          />
-          {form.scale && (
-            <TintedBox aria-live="polite">
-              <AppText variant="heading" tone="primary">{`Scale ${form.scale}`}</AppText>
-              {form.prompt && <AppText>{form.prompt}</AppText>}
-            </TintedBox>
+          {choices.type !== "findScale" && (
+            <Segments
+              showLabel
+              label="What you know"
+              options={GIVENS}
+              value={choices.given}
+              onChange={(given) => choose({ given })}
+            />
           )}
+          {choices.byScale ? (
+            <ScaleAndDistance {...choices} {...fields} onChoose={choose} />
+          ) : (
+            <BothDistances {...fields} />
+          )}
+          <QuestionPreview {...form.composed} />
           <TextField
-            ref={noteInput}
+            {...form.note}
             multiline
             label="Note (optional)"
-            value={form.note}
-            onChangeText={form.setNote}
-            error={form.noteError}
-            hint="Shown after the question is answered."
+            hint="Shown in your list, and in a drill once the question is answered."
           />
         </Card>
       </Body>
       <Footer>
-        <ErrorLine message={form.scaleError} />
-        <Button title="Save" waiting={!isSettled} onPress={save} />
+        <ErrorLine message={form.error} />
+        <Button title="Save" onPress={form.save} />
       </Footer>
     </Screen>
   );

@@ -7,7 +7,6 @@ import { Footer, ListBody, Screen } from "@/components/Screen";
 import { goBackOr } from "@/services/navigation.service";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
-import { useSettled } from "@/hooks/useSettled";
 import { deleteCustomQuestion } from "@/store/recordActions";
 import { selectNewestCustomQuestions } from "@/store/selectors";
 
@@ -21,13 +20,15 @@ const edit = (id) => router.navigate({ pathname: "/questions/edit", params: { id
 
 export default function QuestionsScreen() {
   const questions = useFocusedSelector(selectNewestCustomQuestions);
-  const isSettled = useSettled();
   const remove = useConfirmedAction(deleteCustomQuestion, DELETE_DIALOG);
   return (
     <Screen>
       <TitleBar title="My questions" onBack={() => goBackOr("/more")} />
       <ListBody
+        // A new question is the first row, and starts the list again at its top.
+        key={questions[0]?.id}
         data={questions}
+        shortestRow={160}
         renderItem={({ item }) => (
           <CustomQuestionCard question={item} onEdit={edit} onDelete={remove} />
         )}
@@ -43,7 +44,6 @@ export default function QuestionsScreen() {
         <Button
           title="Add question"
           icon="add"
-          waiting={!isSettled}
           onPress={() => router.navigate("/questions/edit")}
         />
       </Footer>

@@ -1,10 +1,14 @@
 import { useEffect } from "react";
-import { AccessibilityInfo, View } from "react-native";
+import { View } from "react-native";
+import { announce } from "./focus/device";
 
-/** Screen readers speak it when it appears: by role in a browser, by message on a phone. */
-export function Announced({ message, ...props }) {
+/**
+ * Screen readers speak it when it appears or changes: by its role in a browser, and by
+ * message on a phone. A polite one is news and not an alert.
+ */
+export function Announced({ message, isPolite = false, ...props }) {
   useEffect(() => {
-    AccessibilityInfo.announceForAccessibility(message);
+    announce(message);
   }, [message]);
-  return <View {...props} role="alert" />;
+  return <View {...props} role={isPolite ? "status" : "alert"} />;
 }

@@ -11,17 +11,13 @@ function paint(kind, tone, disabled) {
   return { ground: kind === "tinted" ? tint : undefined, ink: color };
 }
 
-/**
- * kind is "filled", "tinted" or "plain". A waiting button takes no presses but keeps
- * its look, for waits too short to be worth showing.
- */
+/** kind is "filled", "tinted" or "plain". */
 export function Button({
   title,
   icon,
   kind = "filled",
   tone = "primary",
   disabled = false,
-  waiting = false,
   style,
   ...props
 }) {
@@ -30,7 +26,7 @@ export function Button({
   return (
     <Touchable
       {...props}
-      disabled={disabled || waiting}
+      disabled={disabled}
       style={[styles.button, !isPlain && styles.solid, { backgroundColor: ground }, style]}
     >
       {icon && <Icon name={icon} color={ink} size={isPlain ? sizes.smallIcon : sizes.icon} />}

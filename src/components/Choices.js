@@ -7,8 +7,8 @@ import { Touchable } from "./Touchable";
 const toOptions = (options) =>
   Array.isArray(options) ? options.map((value) => [value, String(value)]) : Object.entries(options);
 
-function RadioGroup({ label, options, value, onChange, groupStyle, optionStyle }) {
-  return (
+function RadioGroup({ label, showLabel, options, value, onChange, groupStyle, optionStyle }) {
+  const group = (
     <View role="radiogroup" aria-label={label} style={groupStyle}>
       {toOptions(options).map(([option, text]) => {
         const isChosen = option === value;
@@ -17,6 +17,8 @@ function RadioGroup({ label, options, value, onChange, groupStyle, optionStyle }
             key={option}
             role="radio"
             aria-checked={isChosen}
+            // A phone's screen reader does not speak the group's label.
+            accessibilityHint={label}
             onPress={() => onChange(option)}
             style={[styles.option, optionStyle, isChosen && styles.chosen]}
           >
@@ -28,15 +30,17 @@ function RadioGroup({ label, options, value, onChange, groupStyle, optionStyle }
       })}
     </View>
   );
-}
-
-export function Segments({ showLabel = false, ...props }) {
+  if (!showLabel) return group;
   return (
     <View style={layout.tight}>
-      {showLabel && <AppText variant="label">{props.label}</AppText>}
-      <RadioGroup {...props} groupStyle={styles.track} optionStyle={styles.segment} />
+      <AppText variant="label">{label}</AppText>
+      {group}
     </View>
   );
+}
+
+export function Segments(props) {
+  return <RadioGroup {...props} groupStyle={styles.track} optionStyle={styles.segment} />;
 }
 
 export function Chips(props) {

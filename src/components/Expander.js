@@ -1,21 +1,14 @@
-import { useState } from "react";
 import { StyleSheet, View } from "react-native";
 import { colors, layout, sizes } from "@/theme";
 import { AppText } from "./AppText";
 import { Icon } from "./Icon";
 import { Touchable } from "./Touchable";
 
-/** Shows its children once opened. A summary above the cue is part of the same target. */
-export function Expander({ subject, summary, ignoresPress, children }) {
-  const [isOpen, setIsOpen] = useState(false);
+/** Shows its children while open. A summary above the cue is part of the same target. */
+export function Expander({ subject, summary, isOpen, onToggle, children }) {
   return (
     <>
-      <Touchable
-        aria-expanded={isOpen}
-
-        onPress={() => ignoresPress || setIsOpen(!isOpen)}
-        style={styles.target}
-      >
+      <Touchable aria-expanded={isOpen} onPress={() => onToggle(!isOpen)} style={styles.target}>
         {summary}
         <View style={layout.row}>
           <AppText variant="label" tone="primary" style={layout.shrink}>

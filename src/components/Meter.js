@@ -6,6 +6,7 @@ export function Meter({ label, percent, target, tone = "primary" }) {
   const shape = target ? styles.gauge : styles.strip;
   return (
     <View
+      accessible
       role="progressbar"
       aria-label={label}
       aria-valuemin={0}

@@ -1,10 +1,10 @@
-import { useRef } from "react";
-import { StyleSheet, View } from "react-native";
+import { StyleSheet } from "react-native";
 import { UNITS } from "@/domain/units";
-import { layout, typography } from "@/theme";
+import { typography } from "@/theme";
 import { Announced } from "./Announced";
 import { AppText } from "./AppText";
 import { Button } from "./Button";
+import { ButtonRow } from "./ButtonRow";
 import { TintedBox } from "./Card";
 import { Segments } from "./Choices";
 import { TextField } from "./TextField";
@@ -17,63 +17,58 @@ function Readings({ message, choices, onChoose }) {
           {message}
         </AppText>
       </Announced>
-      <View style={layout.wrap}>
+      <ButtonRow>
         {choices.map(({ label, text }) => (
-          <Button key={text} title={label} style={styles.choice} onPress={() => onChoose(text)} />
+          <Button key={text} title={label} onPress={() => onChoose(text)} />
         ))}
-      </View>
+      </ButtonRow>
     </TintedBox>
   );
 }
 
 /** field comes from useNumberField. */
-export function NumberField({ field, ref, ...props }) {
-  const ownRef = useRef(null);
-  const input = ref ?? ownRef;
-  const { text, setText, unit, reading, error } = field;
+export function NumberField({ field, children, ...props }) {
+  const { text, setText, unit, readAs, offer, error, inputRef, focus, onBlur } = field;
   const choose = (choice) => {
     setText(choice);
-    input.current.focus();
+    focus();
   };
   return (
-    <View style={layout.tight}>
-      <TextField
-        {...props}
-        ref={input}
-        value={text}
-        onChangeText={setText}
-        onBlur={field.onBlur}
-        prefix={unit ? null : "1:"}
-        suffix={unit}
-        error={error}
-        hint={reading.readAs && `Read as ${reading.readAs}`}
-        isHintSpoken
-        inputMode="decimal"
-        returnKeyType="done"
-        autoCorrect={false}
-        style={styles.number}
-      />
-      {reading.choices && <Readings {...reading} onChoose={choose} />}
-    </View>
+    <TextField
+      {...props}
+      ref={inputRef}
+      value={text}
+      onChangeText={setText}
+      onBlur={onBlur}
+      prefix={unit ? null : "1:"}
+      suffix={unit}
+      error={error}
+      hint={readAs && `Read as ${readAs}`}
+      isHintSpoken
+      inputMode="decimal"
+      returnKeyType="done"
+      autoCorrect={false}
+      style={styles.number}
+    >
+      {offer && <Readings {...offer} onChoose={choose} />}
+      {children}
+    </TextField>
   );
+}
+
+export function UnitPicker({ field, ...props }) {
+  return <Segments {...props} options={UNITS} value={field.unit} onChange={field.setUnit} />;
 }
 
 /** field comes from useDistanceField. */
 export function DistanceField({ field, label, ...props }) {
   return (
-    <View style={layout.tight}>
-      <NumberField {...props} field={field} label={label} />
-      <Segments
-        label={`${label} unit`}
-        options={UNITS}
-        value={field.unit}
-        onChange={field.setUnit}
-      />
-    </View>
+    <NumberField {...props} field={field} label={label}>
+      <UnitPicker label={`${label} unit`} field={field} />
+    </NumberField>
   );
 }
 
 const styles = StyleSheet.create({
   number: { fontSize: typography.question.fontSize, fontWeight: typography.question.fontWeight },
-  choice: { flexGrow: 1 },
 });

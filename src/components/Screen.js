@@ -1,5 +1,6 @@
-import { FlatList, ScrollView, StyleSheet, View } from "react-native";
-import { colors, layout, space } from "@/theme";
+import { Dimensions, FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { colors, layout, sizes, space } from "@/theme";
+import { Pane, usePane } from "./focus/pane";
 
 export function Screen({ children }) {
   return <View style={styles.screen}>{children}</View>;
@@ -7,30 +8,40 @@ export function Screen({ children }) {
 
 // Without "handled", the first tap with the keyboard open would only close the keyboard.
 export function Body(props) {
+  const [pane, scrollerProps] = usePane();
   return (
-    <ScrollView
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={[styles.content, layout.stack]}
-      {...props}
-    />
+    <Pane value={pane}>
+      <ScrollView
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={[styles.content, layout.stack]}
+        {...scrollerProps}
+        {...props}
+      />
+    </Pane>
   );
 }
 
 // A list measures its rows to know which to draw, and would miss a flex gap.
 const RowGap = () => <View style={styles.rowGap} />;
 
-export function ListBody(props) {
+/** shortestRow is a row's least height. With it the first draw fills the screen, and no more. */
+export function ListBody({ shortestRow, ...props }) {
+  const [pane, scrollerProps] = usePane();
+  const paneHeight = Dimensions.get("window").height - sizes.bars;
   return (
-    <FlatList
-      keyboardShouldPersistTaps="handled"
-      contentContainerStyle={styles.content}
-      ItemSeparatorComponent={RowGap}
-      ListHeaderComponentStyle={styles.listHeader}
-      initialNumToRender={3}
-      maxToRenderPerBatch={5}
-      windowSize={7}
-      {...props}
-    />
+    <Pane value={pane}>
+      <FlatList
+        keyboardShouldPersistTaps="handled"
+        contentContainerStyle={styles.content}
+        ItemSeparatorComponent={RowGap}
+        initialNumToRender={Math.max(1, Math.ceil(paneHeight / shortestRow))}
+        maxToRenderPerBatch={5}
+        windowSize={7}
+        ListHeaderComponentStyle={styles.listHeader}
+        {...scrollerProps}
+        {...props}
+      />
+    </Pane>
   );
 }
 

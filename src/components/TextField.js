@@ -3,6 +3,8 @@ import { StyleSheet, TextInput, View } from "react-native";
 import { colors, layout, radius, sizes, space, tones, typography } from "@/theme";
 import { AppText } from "./AppText";
 import { ErrorLine } from "./ErrorLine";
+import { useKeptInView } from "./focus/pane";
+import { SpokenLine } from "./SpokenLine";
 
 function Affix({ text }) {
   if (!text) return null;
@@ -13,8 +15,12 @@ function Affix({ text }) {
   );
 }
 
+/** While it has the focus, it stays in view with whatever is `above` it and its children. */
 export function TextField({
+  above,
+  children,
   label,
+  labelVariant = "label",
   prefix,
   suffix,
   hint,
@@ -25,9 +31,12 @@ export function TextField({
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
+  const keptInView = useKeptInView(isFocused, props.multiline);
+  const Hint = isHintSpoken ? SpokenLine : AppText;
   return (
-    <View style={layout.tight}>
-      <AppText variant="label">{label}</AppText>
+    <View {...keptInView} style={layout.tight}>
+      {above}
+      <AppText variant={labelVariant}>{label}</AppText>
       <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
         <Affix text={prefix} />
         <TextInput
@@ -35,6 +44,8 @@ export function TextField({
           aria-label={suffix ? `${label}, in ${suffix}` : label}
           aria-invalid={Boolean(error)}
           autoComplete="off"
+          // iOS does not lift a field that scrolls by itself above the keyboard.
+          scrollEnabled={!props.multiline}
           onFocus={() => setIsFocused(true)}
           onBlur={() => {
             setIsFocused(false);
@@ -45,11 +56,8 @@ export function TextField({
         <Affix text={suffix} />
       </View>
       <ErrorLine message={error} />
-      {hint && (
-        <AppText variant="hint" aria-live={isHintSpoken ? "polite" : undefined}>
-          {hint}
-        </AppText>
-      )}
+      {hint && <Hint variant="hint">{hint}</Hint>}
+      {children}
     </View>
   );
 }

@@ -1,18 +1,21 @@
 import { Pressable, StyleSheet } from "react-native";
 import { effects, sizes } from "@/theme";
+import { useAcceptsPress } from "./presses/PressGuard";
 
-/** Every control is built on this: a role, a thumb-sized target and a pressed look. */
-export function Touchable({ role = "button", style, ...props }) {
+/** Every control is built on this: a role, a thumb-sized target, a pressed look, no double taps. */
+export function Touchable({ role = "button", style, onPress, ...props }) {
+  const acceptsPress = useAcceptsPress();
   // A browser presses only buttons on Space.
   const pressOnSpace = (event) => {
     if (event.key !== " " || role === "button") return;
     event.preventDefault();
-    props.onPress();
+    onPress();
   };
   return (
     <Pressable
       {...props}
       role={role}
+      onPress={(event) => acceptsPress(event) && onPress()}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

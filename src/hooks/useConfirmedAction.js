@@ -1,13 +1,11 @@
 import { useCallback } from "react";
 import { useDispatch } from "react-redux";
-import { askToConfirm } from "@/services/confirm.service";
+import { confirmThen } from "@/services/confirm.service";
 
 export function useConfirmedAction(createAction, dialog) {
   const dispatch = useDispatch();
   return useCallback(
-    async (id) => {
-      if (await askToConfirm(dialog)) dispatch(createAction(id));
-    },
+    (id) => confirmThen(dialog, () => dispatch(createAction(id))),
     [dispatch, createAction, dialog],
   );
 }

@@ -1,28 +1,39 @@
 import { useState } from "react";
 import { convertDistance, deriveScale, scaleInWords } from "@/domain/converter";
+import { formatAnswer } from "@/domain/solve";
 import { distancesOf, useDistanceField, useNumberField } from "./useNumberField";
 
-export function useNumericConverter() {
+const useMapAndReal = () => ({
+  map: useDistanceField({ initialUnit: "cm", isLive: true }),
+  real: useDistanceField({ initialUnit: "km", isLive: true }),
+});
+
+/** One distance, on the map or on the ground, and its conversion by a scale that may be null. */
+function useKnownDistance(scale) {
   const [known, setKnown] = useState("map");
-  const scale = useNumberField({ wholeScale: true, isLive: true });
-  const fields = {
-    map: useDistanceField({ initialUnit: "cm", isLive: true }),
-    real: useDistanceField({ initialUnit: "km", isLive: true }),
-  };
-  const distance = fields[known];
-  const { value, unit } = distance;
-  const result =
-    scale.value && value
-      ? convertDistance({ scaleDenominator: scale.value, known, value, unit })
-      : null;
-  return { scale, known, setKnown, distance, result };
+  const field = useMapAndReal()[known];
+  const { value, unit } = field;
+  const result = scale && value ? convertDistance({ ...scale, known, value, unit }) : null;
+  return { known, setKnown, field, result };
+}
+
+export function useNumericConverter() {
+  const scale = useNumberField({ limits: "wholeScale", isLive: true });
+  const distance = useKnownDistance(scale.value ? { scaleDenominator: scale.value } : null);
+  return { scale, distance, result: distance.result };
 }
 
 export function useBarConverter() {
-  const segment = useDistanceField({ initialUnit: "cm", isLive: true });
-  const real = useDistanceField({ initialUnit: "km", isLive: true });
-  const distances = distancesOf(segment, real);
-  const { solution, error } = distances ? deriveScale(distances) : {};
-  const result = solution && { solution, alsoWrittenAs: [scaleInWords(solution)] };
-  return { segment, real, error, result };
+  const { map: segment, real } = useMapAndReal();
+  const scaleKey = distancesOf(segment, real);
+  const { solution, error } = scaleKey ? deriveScale(scaleKey) : {};
+  const distance = useKnownDistance(solution && { scaleKey, scaleGivenAs: "bar" });
+  const fields = { segment, real, distance, error };
+  if (!solution || distance.field.error) return { ...fields, result: null };
+
+  const words = scaleInWords(solution);
+  const result = distance.result
+    ? { ...distance.result, scaleLine: `Scale ${formatAnswer(solution)}. ${words}` }
+    : { solution, alsoWrittenAs: [words] };
+  return { ...fields, result };
 }

@@ -1,10 +1,11 @@
 import { router } from "expo-router";
-import { useEffect, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
-import { abandonSession, moveOn, submitAnswer } from "@/store/drillActions";
+import { backToPractice, goBackOr } from "@/services/navigation.service";
+import { abandonSession, moveOn, moveOnToAlike, submitAnswer } from "@/store/drillActions";
 import { selectCurrentMistake, selectDrill } from "@/store/selectors";
 import { useLeaveGuard } from "./useLeaveGuard";
-import { backToPractice, goBackOr } from "@/services/navigation.service";
+import { useStopwatch } from "./useStopwatch";
 
 const QUIT_DIALOG = {
   title: "Quit this session?",
@@ -12,15 +13,26 @@ const QUIT_DIALOG = {
   action: "Quit",
 };
 
+const showSummary = () => router.replace("/drill/summary");
+
 /** The drill on screen, or null where the screen was opened with no session under way. */
 export function useDrill() {
   const dispatch = useDispatch();
-  const { session, questions, index, attempts, isShortPool } = useSelector(selectDrill);
+  const { session, questions, index, attempts, notice } = useSelector(selectDrill);
   const mistake = useSelector(selectCurrentMistake);
   const isActive = session?.status === "active";
   const [sessionId] = useState(isActive ? session.id : null);
 
-  useLeaveGuard(isActive, QUIT_DIALOG, "/feedback");
+  const elapsedMs = useStopwatch();
+  const shownAtMs = useRef(0);
+  useEffect(() => {
+    shownAtMs.current = elapsedMs();
+  }, [index, elapsedMs]);
+
+  useLeaveGuard(Boolean(sessionId), {
+    ...(isActive ? { dialog: QUIT_DIALOG } : { instead: showSummary }),
+    childPath: "/feedback",
+  });
   useEffect(() => {
     if (!sessionId) backToPractice();
     // However the screen goes, the session cannot be carried on.
@@ -29,17 +41,23 @@ export function useDrill() {
 
   if (!sessionId) return null;
   const question = questions[index];
-  const showSummary = () => router.replace("/drill/summary");
   return {
     session,
     question,
     mistake,
     attempt: attempts[index],
     number: index + 1,
-    isShortPool,
-    submit: (value, durationMs) =>
-      dispatch(submitAnswer({ questionId: question.id, value, durationMs })),
-    next: () => dispatch(moveOn()) && showSummary(),
+    notice: index === 0 ? notice : null,
+    submit(value, isHelped) {
+      const sessionMs = elapsedMs();
+      const durationMs = sessionMs - shownAtMs.current;
+      dispatch(submitAnswer({ questionId: question.id, value, isHelped, durationMs, sessionMs }));
+    },
+    next() {
+      const wasLast = dispatch(moveOn());
+      if (wasLast) showSummary();
+    },
+    tryAlike: () => dispatch(moveOnToAlike()),
     quit: () => (isActive ? goBackOr("/practice") : showSummary()),
   };
 }

@@ -1,12 +1,12 @@
-import { useState } from "react";
+import { useLocalSearchParams, useNavigation } from "expo-router";
+import { useRef, useState } from "react";
 import { Keyboard } from "react-native";
-import { useDispatch, useSelector } from "react-redux";
+import { useSelector } from "react-redux";
 import { feedbackError } from "@/domain/feedback";
 import { newId } from "@/store/newId";
 import { saveFeedback } from "@/store/recordActions";
 import { selectQuestionsById } from "@/store/selectors";
-import { useLeaveGuard } from "./useLeaveGuard";
-import { useSaving } from "./useSaving";
+import { useSavedForm } from "./useSavedForm";
 
 const DISCARD_DIALOG = {
   title: "Discard your feedback?",
@@ -14,46 +14,55 @@ const DISCARD_DIALOG = {
   action: "Discard",
 };
 
-const newDraft = (questionId) => ({
-  id: newId(),
-  category: questionId ? "question" : "bug",
-  text: "",
-  questionId,
-});
+const newDraft = (category) => ({ id: newId(), category, text: "" });
 
-export function useFeedbackForm(linkedId) {
-  const dispatch = useDispatch();
-  const questions = useSelector(selectQuestionsById);
-  const [draft, setDraft] = useState(() => newDraft(questions.get(linkedId)?.id));
-  const [outcome, setOutcome] = useState(null);
+/** The linked question is the route's `question`, which a drill or the picker sets. */
+export function useFeedbackForm() {
+  const navigation = useNavigation();
+  const question = useSelector(selectQuestionsById).get(useLocalSearchParams().question);
+  const [draft, setDraft] = useState(() => newDraft(question ? "question" : "bug"));
+  // What the last Save came to: { savedId } or { isRefused }. Typing clears it.
+  const [outcome, setOutcome] = useState({});
+  const textRef = useRef(null);
   const text = draft.text.trim();
+  const unlink = () => navigation.setParams({ question: undefined });
 
-  const { isSubmitted, markSubmitted } = useSaving(JSON.stringify(draft), () => {
-    setDraft(newDraft());
-    setOutcome("saved");
-    Keyboard.dismiss();
+  const submit = useSavedForm({
+    content: JSON.stringify([draft, question?.id]),
+    isChanged: text !== "",
+    dialog: DISCARD_DIALOG,
+    childPath: "/feedback/link",
+    onSaved() {
+      setOutcome({ savedId: draft.id });
+      setDraft(newDraft("bug"));
+      if (question) unlink();
+      Keyboard.dismiss();
+    },
   });
-  useLeaveGuard(text !== "" && !isSubmitted, DISCARD_DIALOG);
 
   const error = feedbackError(text);
   return {
     draft,
-    question: questions.get(draft.questionId),
-    error: text || outcome === "refused" ? error : null,
-    wasJustSaved: outcome === "saved",
+    question,
+    textRef,
+    error: text || outcome.isRefused ? error : null,
+    savedId: outcome.savedId,
+    unlink,
     change(fields) {
       setDraft({ ...draft, ...fields });
-      setOutcome(null);
+      setOutcome({});
     },
     save() {
-      // The second tap of a double tap finds the form already cleared.
-      if (outcome === "saved") return;
       if (error) {
-        setOutcome("refused");
+        setOutcome({ isRefused: true });
+        // A field that kept the focus may have been scrolled away from.
+        textRef.current.blur();
+        textRef.current.focus();
         return;
       }
-      dispatch(saveFeedback({ ...draft, text }));
-      markSubmitted();
+      submit(
+        saveFeedback({ ...draft, text, questionId: question?.id, questionText: question?.prompt }),
+      );
     },
   };
 }

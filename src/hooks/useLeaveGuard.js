@@ -1,25 +1,39 @@
 import { useIsFocused, useNavigation, usePathname } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect } from "react";
+import { useEffect, useEffectEvent } from "react";
 import { guardBrowserBack } from "@/services/browserBack.service";
-import { askToConfirm } from "@/services/confirm.service";
+import { confirmThen } from "@/services/confirm.service";
 
 /**
- * Asks before the screen is left, whether by a button, by Back or by the iOS swipe.
+ * Steps in before the screen is left, whether by a button, by Back or by the iOS swipe.
+ * It shows `dialog`, and calls `onLeave` if that is confirmed, or it goes somewhere `instead`.
  * childPath names a screen that opens on top, which a browser's Forward may lead to.
  */
-export function useLeaveGuard(shouldAsk, dialog, childPath) {
+export function useLeaveGuard(isGuarded, { dialog, onLeave, instead, childPath }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const path = usePathname();
 
-  usePreventRemove(shouldAsk, async ({ data: { action } }) => {
-    // Only the browser's history resets the stack, and that has been asked about already.
-    if (action.type === "RESET" || (await askToConfirm(dialog))) navigation.dispatch(action);
+  function attempt(leave) {
+    if (instead) return;
+    confirmThen(dialog, () => {
+      onLeave?.();
+      leave();
+    });
+  }
+
+  usePreventRemove(isGuarded, ({ data: { action } }) => {
+    const leave = () => navigation.dispatch(action);
+    // Only the browser's history resets the stack, and that has been dealt with already.
+    if (action.type === "RESET" || (instead && action.type === "REPLACE")) leave();
+    else if (instead) instead();
+    else attempt(leave);
   });
-  useEffect(
-    () =>
-      shouldAsk && isFocused ? guardBrowserBack([path, childPath ?? path], dialog) : undefined,
-    [shouldAsk, isFocused, path, childPath, dialog],
-  );
+
+  const onAttempt = useEffectEvent(attempt);
+  useEffect(() => {
+    if (!isGuarded || !isFocused) return undefined;
+    const paths = [path, childPath ?? path];
+    return guardBrowserBack({ paths, attempt: (leave) => onAttempt(leave), onStay: instead });
+  }, [isGuarded, isFocused, path, childPath, instead]);
 }

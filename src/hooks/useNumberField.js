@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useState } from "react";
+import { useEffect, useMemo, useRef, useState } from "react";
 import { formatForTyping } from "@/domain/format";
 import { readNumber } from "@/domain/typing/readNumber";
 import { deviceDecimalMark } from "@/services/locale.service";
@@ -9,39 +9,44 @@ const TYPING_PAUSE_MS = 1500;
  * The state of a NumberField. Half-typed text shows no error until demand() is called.
  * A live field has no button to call it, so a pause or leaving the field counts instead.
  */
-export function useNumberField({ unit = null, wholeScale = false, isLive = false, initialValue }) {
+export function useNumberField({ unit = null, limits, isLive = false, initialValue }) {
   const [text, setText] = useState(() =>
     initialValue ? formatForTyping(initialValue, deviceDecimalMark()) : "",
   );
+  const inputRef = useRef(null);
   const [isFinished, setIsFinished] = useState(false);
   const reading = useMemo(
-    () => readNumber(text, { unit, wholeScale, getDecimalMark: deviceDecimalMark }),
-    [text, unit, wholeScale],
+    () => readNumber(text, { unit, limits, getDecimalMark: deviceDecimalMark }),
+    [text, unit, limits],
   );
 
-  const isAwaitingMore = isLive && reading.halfTyped;
+  const isAwaitingMore = reading.halfTyped && (isLive || reading.status === "ambiguous");
   useEffect(() => {
     if (!isAwaitingMore) return undefined;
     const timer = setTimeout(() => setIsFinished(true), TYPING_PAUSE_MS);
     return () => clearTimeout(timer);
   }, [isAwaitingMore, text]);
 
+  const isSettled = isFinished || !reading.halfTyped;
   const errors = {
     blank: isFinished ? "Type a number first." : null,
-    refused: isFinished || !reading.halfTyped ? reading.message : null,
+    refused: isSettled ? reading.message : null,
   };
   return {
+    inputRef,
     text,
     unit,
-    reading,
     value: reading.value,
+    readAs: reading.readAs,
+    offer: reading.choices && isSettled ? reading : null,
     error: errors[reading.status] ?? null,
     setText(typed) {
       setText(typed);
       setIsFinished(false);
     },
-    onBlur: () => isAwaitingMore && setIsFinished(true),
+    onBlur: () => isLive && isAwaitingMore && setIsFinished(true),
     demand: () => setIsFinished(true),
+    focus: () => inputRef.current.focus(),
   };
 }
 

@@ -1,68 +1,102 @@
-import { useState } from "react";
-import { useDispatch, useSelector } from "react-redux";
-import { composeQuestion } from "@/domain/customQuestion";
+import { useRef, useState } from "react";
+import { useSelector } from "react-redux";
+import { composeFromScale, composeQuestion } from "@/domain/customQuestion";
 import { lengthError, MAX_NOTE_LENGTH } from "@/domain/limits";
-import { formatAnswer } from "@/domain/solve";
+import { goBackOr } from "@/services/navigation.service";
 import { newId } from "@/store/newId";
 import { saveQuestion } from "@/store/recordActions";
 import { selectQuestionsById } from "@/store/selectors";
-import { goBackOr } from "@/services/navigation.service";
-import { useLeaveGuard } from "./useLeaveGuard";
-import { distancesOf, useDistanceField } from "./useNumberField";
-import { useSaving } from "./useSaving";
+import { distancesOf, useDistanceField, useNumberField } from "./useNumberField";
+import { useSavedForm } from "./useSavedForm";
 
-const BLANK_QUESTION = { type: "findScale", mapUnit: "cm", realUnit: "km" };
+const BLANK_DISTANCES = { mapUnit: "cm", realUnit: "km" };
 
 const DISCARD_DIALOG = {
   title: "Discard your changes?",
-  message: "This question has not been saved.",
+  message: "They have not been saved.",
   action: "Discard",
 };
 
+const useDistances = ({ mapValue, mapUnit, realValue, realUnit }) => [
+  useDistanceField({ initialUnit: mapUnit, initialValue: mapValue }),
+  useDistanceField({ initialUnit: realUnit, initialValue: realValue }),
+];
+
+/** The number fields that the choices call for, from the top of the form down. */
+function fieldsInUse({ type, byScale, scaleForm }, { map, real, scale, keyMap, keyReal }) {
+  if (!byScale) return [map, real];
+  return [
+    ...(scaleForm === "ratio" ? [scale] : [keyMap, keyReal]),
+    type === "findMap" ? real : map,
+  ];
+}
+
+function compose({ type, byScale, scaleForm }, { map, real, scale, keyMap, keyReal }) {
+  if (!byScale) return composeQuestion({ type, ...distancesOf(map, real) });
+  return composeFromScale({
+    type,
+    mapUnit: map.unit,
+    realUnit: real.unit,
+    ...(type === "findMap" ? { realValue: real.value } : { mapValue: map.value }),
+    ...(scaleForm === "ratio"
+      ? { scaleDenominator: scale.value }
+      : { scaleKey: distancesOf(keyMap, keyReal) }),
+  });
+}
+
 export function useQuestionForm(questionId) {
-  const dispatch = useDispatch();
   const stored = useSelector(selectQuestionsById).get(questionId);
   const [initial] = useState(() =>
-    stored?.source === "custom" ? stored : { ...BLANK_QUESTION, id: newId() },
+    stored?.source === "custom" ? stored : { ...BLANK_DISTANCES, type: "findScale", id: newId() },
   );
-  const [type, setType] = useState(initial.type);
+  const [chosen, setChosen] = useState({
+    type: initial.type,
+    given: initial.scaleGivenAs ? "scale" : "distances",
+    scaleForm: initial.scaleKey ? "words" : "ratio",
+  });
+  const [map, real] = useDistances(initial);
+  const [keyMap, keyReal] = useDistances(initial.scaleKey ?? BLANK_DISTANCES);
+  const scale = useNumberField({
+    limits: "wholeScale",
+    initialValue: initial.scaleKey ? null : initial.scaleDenominator,
+  });
   const [note, setNote] = useState(initial.note ?? "");
+  const noteRef = useRef(null);
   const [hasTriedSaving, setHasTriedSaving] = useState(false);
-  const map = useDistanceField({ initialUnit: initial.mapUnit, initialValue: initial.mapValue });
-  const real = useDistanceField({ initialUnit: initial.realUnit, initialValue: initial.realValue });
 
-  const content = JSON.stringify([type, map.text, map.unit, real.text, real.unit, note]);
-  const [initialContent] = useState(content);
-  const { isSubmitted, markSubmitted } = useSaving(content, () => goBackOr("/questions"));
-  useLeaveGuard(content !== initialContent && !isSubmitted, DISCARD_DIALOG);
-
-  const distances = distancesOf(map, real);
-  const composed = distances && composeQuestion({ type, ...distances });
+  const choices = { ...chosen, byScale: chosen.given === "scale" && chosen.type !== "findScale" };
+  const fields = { map, real, scale, keyMap, keyReal };
+  const inUse = fieldsInUse(choices, fields);
+  const unread = inUse.find(({ value }) => !value);
+  const composed = unread ? {} : compose(choices, fields);
   const noteError = lengthError(note, MAX_NOTE_LENGTH);
+
+  const typed = Object.values(fields).map(({ text, unit }) => [text, unit]);
+  const content = JSON.stringify([chosen, typed, note]);
+  const [initialContent] = useState(content);
+  const submit = useSavedForm({
+    content,
+    isChanged: content !== initialContent,
+    dialog: DISCARD_DIALOG,
+    onSaved: () => goBackOr("/questions"),
+  });
 
   return {
     isNew: !initial.source,
-    type,
-    setType,
-    map,
-    real,
-    note,
-    setNote,
-    noteError,
-    scale: composed?.derived && formatAnswer(composed.derived),
-    prompt: composed?.fields?.prompt,
-    scaleError: hasTriedSaving ? composed?.error : null,
-    /** Gives the name of the field that blocks the save, or null. */
+    choices,
+    choose: (choice) => setChosen({ ...chosen, ...choice }),
+    fields,
+    note: { value: note, onChangeText: setNote, error: noteError, ref: noteRef },
+    composed,
+    error: hasTriedSaving ? composed.error : null,
+    /** Saves, or takes the focus to the first field that needs mending. */
     save() {
-      map.demand();
-      real.demand();
+      inUse.forEach((field) => field.demand());
       setHasTriedSaving(true);
-      if (!map.value) return "map";
-      if (!composed?.fields) return "real";
-      if (noteError) return "note";
-      dispatch(saveQuestion(initial.id, { ...composed.fields, note: note.trim() || undefined }));
-      markSubmitted();
-      return null;
+      if (unread) unread.focus();
+      else if (composed.error) inUse[inUse.length - 1].focus();
+      else if (noteError) noteRef.current.focus();
+      else submit(saveQuestion(initial.id, { ...composed.fields, note: note.trim() || undefined }));
     },
   };
 }

@@ -1,11 +1,12 @@
-import { useEffect, useRef } from "react";
+import { useCallback, useEffect, useRef } from "react";
 import { AppState } from "react-native";
+
+const elapsed = ({ bankedMs, runningSince }) =>
+  bankedMs + (runningSince === null ? 0 : performance.now() - runningSince);
 
 /** Gives a function for the time spent in the foreground since mount. Clock changes do not move it. */
 export function useStopwatch() {
   const watch = useRef({ bankedMs: 0, runningSince: null });
-  const elapsed = ({ bankedMs, runningSince }) =>
-    bankedMs + (runningSince === null ? 0 : performance.now() - runningSince);
 
   useEffect(() => {
     const follow = (appState) => {
@@ -19,5 +20,5 @@ export function useStopwatch() {
     return () => listener.remove();
   }, []);
 
-  return () => elapsed(watch.current);
+  return useCallback(() => elapsed(watch.current), []);
 }

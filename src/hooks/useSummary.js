@@ -1,7 +1,8 @@
 import { router } from "expo-router";
 import { useEffect, useState } from "react";
 import { useSelector, useStore } from "react-redux";
-import { startRedo } from "@/store/drillActions";
+import { isEarned } from "@/domain/session";
+import { startRedo } from "@/store/startActions";
 import { selectDrill, selectQuestionsById } from "@/store/selectors";
 import { backToPractice } from "@/services/navigation.service";
 import { useStartDrill } from "./useStartDrill";
@@ -10,7 +11,9 @@ import { useStartDrill } from "./useStartDrill";
 export function useSummary() {
   const store = useStore();
   // Held, so that starting a retry does not change the screen as it leaves.
-  const [{ session, questions, attempts }] = useState(() => selectDrill(store.getState()));
+  const [{ session, questions, attempts, sessionMs }] = useState(() =>
+    selectDrill(store.getState()),
+  );
   const existing = useSelector(selectQuestionsById);
   const start = useStartDrill(router.replace);
   const isCompleted = session?.status === "completed";
@@ -20,20 +23,19 @@ export function useSummary() {
   }, [isCompleted]);
   if (!isCompleted) return null;
 
-  const wrongItems = attempts
-    .map(({ questionId, answeredValue, correct }, index) => ({
-      id: questionId,
+  const retryItems = attempts
+    .map((attempt, index) => ({
+      id: attempt.id,
+      attempt,
       question: questions[index],
-      isDeleted: !existing.has(questionId),
-      answeredValue,
-      correct,
+      isDeleted: !existing.has(attempt.questionId),
     }))
-    .filter(({ correct }) => !correct);
-  const wrongIds = wrongItems.map(({ id }) => id);
+    .filter(({ attempt }) => !isEarned(attempt));
+  const retryIds = [...new Set(retryItems.map(({ question }) => question.id))];
   return {
     session,
-    wrongItems,
-    durationMs: attempts.reduce((total, { durationMs }) => total + durationMs, 0),
-    retry: () => start(startRedo(wrongIds, session.typeFilter)),
+    retryItems,
+    durationMs: sessionMs,
+    retry: () => start(startRedo(retryIds, session.typeFilter)),
   };
 }

@@ -1,14 +1,8 @@
 import { Alert } from "react-native";
 
-export const askToConfirm = ({ title, message, action }) =>
-  new Promise((resolve) => {
-    Alert.alert(
-      title,
-      message,
-      [
-        { text: "Cancel", style: "cancel", onPress: () => resolve(false) },
-        { text: action, style: "destructive", onPress: () => resolve(true) },
-      ],
-      { cancelable: true, onDismiss: () => resolve(false) },
-    );
-  });
+/** Calls goAhead only if the dialog's action is chosen. Cancel and Android's dismiss do nothing. */
+export function confirmThen({ title, message, action }, goAhead) {
+  const stay = { text: "Cancel", style: "cancel" };
+  const proceed = { text: action, style: "destructive", onPress: () => goAhead() };
+  Alert.alert(title, message, [stay, proceed], { cancelable: true });
+}

@@ -1,4 +1,4 @@
 // Alert.alert does nothing in a browser.
-export const confirmNow = ({ title, message }) => window.confirm(`${title}\n\n${message}`);
-
-export const askToConfirm = async (dialog) => confirmNow(dialog);
+export function confirmThen({ title, message }, goAhead) {
+  if (window.confirm(`${title}\n\n${message}`)) goAhead();
+}

@@ -1,77 +1,45 @@
+import { drawAlike } from "@/domain/drawing";
 import { isCorrect } from "@/domain/grading";
 import { mistakeAfter } from "@/domain/mistakes";
-import { matchesKind } from "@/domain/questionTypes";
-import { changeSettings, putRecord } from "@/domain/records/edits";
-import { DOUBLE_TAP_MS, drawQuestions, endSession, sessionAfter } from "@/domain/session";
+import { putRecord } from "@/domain/records/edits";
+import { endSession, lengthened, sessionAfter } from "@/domain/session";
 import { solveQuestion } from "@/domain/solve";
 import { newId } from "./newId";
 import { now } from "./now";
 import { commit } from "./saving";
 import {
+  selectBank,
   selectDrill,
-  selectLastLength,
   selectMistakes,
-  selectQuestions,
   selectQuestionsById,
   selectResetId,
+  selectSessions,
+  selectTimesAnswered,
 } from "./selectors";
-import { answerGraded, drillAbandoned, drillStarted, nextQuestionShown } from "./slices/drillSlice";
-
-/** True if a session began. It is stored with its first answer. */
-const startSession =
-  ({ mode, typeFilter, pool, length }) =>
-  (dispatch, getState) => {
-    if (pool.length === 0 || selectDrill(getState()).session?.status === "active") return false;
-    const questions = drawQuestions(pool, length);
-    const session = {
-      id: newId(),
-      mode,
-      typeFilter,
-      length: questions.length,
-      startedAt: now(),
-      status: "active",
-      correctCount: 0,
-      answeredCount: 0,
-      resetId: selectResetId(getState()),
-    };
-    dispatch(drillStarted({ session, questions, isShortPool: questions.length < length }));
-    return true;
-  };
-
-export const startPractice =
-  ({ type, source, length }) =>
-  (dispatch, getState) => {
-    const pool = selectQuestions(getState()).filter((question) =>
-      matchesKind(question, { type, source }),
-    );
-    const started = dispatch(startSession({ mode: source, typeFilter: type, pool, length }));
-    if (started && length !== selectLastLength(getState())) {
-      dispatch(commit([changeSettings({ lastSessionLength: length })]));
-    }
-    return started;
-  };
-
-export const startRedo = (questionIds, typeFilter) => (dispatch, getState) => {
-  const questions = selectQuestionsById(getState());
-  const pool = questionIds.map((id) => questions.get(id)).filter(Boolean);
-  return dispatch(startSession({ mode: "mistakes", typeFilter, pool, length: pool.length }));
-};
+import {
+  answerGraded,
+  drillAbandoned,
+  nextQuestionShown,
+  questionAdded,
+} from "./slices/drillSlice";
 
 export const submitAnswer =
-  ({ questionId, value, durationMs }) =>
+  ({ questionId, value, isHelped = false, durationMs, sessionMs = durationMs }) =>
   (dispatch, getState) => {
     const state = getState();
     const { session, questions, index, attempts } = selectDrill(state);
     const question = questions[index];
     if (session?.status !== "active" || question.id !== questionId || attempts[index]) return;
 
+    const correct = isCorrect(solveQuestion(question), value);
     const attempt = {
       id: newId(),
       questionId,
       sessionId: session.id,
       type: question.type,
       answeredValue: value,
-      correct: isCorrect(solveQuestion(question), value),
+      correct,
+      ...(correct && isHelped && { helped: true }),
       answeredAt: now(),
       durationMs: Math.max(0, Math.round(durationMs)),
       resetId: selectResetId(state),
@@ -83,16 +51,31 @@ export const submitAnswer =
     if (mistake && selectQuestionsById(state).has(questionId)) {
       edits.push(putRecord("mistakes", mistake));
     }
-    dispatch(answerGraded({ session: counted, attempt, gradedAtMs: performance.now() }));
+    dispatch(answerGraded({ session: counted, attempt, sessionMs }));
     dispatch(commit(edits));
   };
 
-/** Moves past a verdict that has had time to be seen. True if it was the last one. */
+const isAtVerdict = ({ index, attempts }) => Boolean(attempts[index]);
+
+/** Moves past a verdict, and never past an unanswered question. True if it was the last one. */
 export const moveOn = () => (dispatch, getState) => {
-  const { session, index, attempts, gradedAtMs } = selectDrill(getState());
-  if (!attempts[index] || performance.now() - gradedAtMs < DOUBLE_TAP_MS) return false;
-  if (session.status === "active") dispatch(nextQuestionShown());
-  return session.status === "completed";
+  const drill = selectDrill(getState());
+  if (!isAtVerdict(drill)) return false;
+  if (drill.session.status === "active") dispatch(nextQuestionShown());
+  return drill.session.status === "completed";
+};
+
+/** Moves on to a question like the one just graded, which joins the session. */
+export const moveOnToAlike = () => (dispatch, getState) => {
+  const drill = selectDrill(getState());
+  if (!isAtVerdict(drill)) return;
+  const { session, questions, index } = drill;
+  const timesAnswered = selectTimesAnswered(getState());
+  const unused = selectBank().filter(({ id }) => !questions.some((used) => used.id === id));
+  const question =
+    drawAlike(questions[index], unused, timesAnswered) ??
+    drawAlike(questions[index], selectBank(), timesAnswered);
+  dispatch(questionAdded({ session: lengthened(session), question }));
 };
 
 export const abandonSession = (sessionId) => (dispatch, getState) => {
@@ -100,5 +83,7 @@ export const abandonSession = (sessionId) => (dispatch, getState) => {
   if (session?.status !== "active" || session.id !== sessionId) return;
   const abandoned = endSession(session, "abandoned", now());
   dispatch(drillAbandoned(abandoned));
-  if (abandoned.answeredCount > 0) dispatch(commit([putRecord("sessions", abandoned)]));
+  // A finished session stays finished if its extra question is left unanswered.
+  const stored = selectSessions(getState()).findLast(({ id }) => id === sessionId);
+  if (stored && stored.status !== "completed") dispatch(commit([putRecord("sessions", abandoned)]));
 };

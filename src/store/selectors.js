@@ -14,8 +14,9 @@ const flatList = (list) => {
 export const selectSessions = flatList("sessions");
 export const selectMistakes = flatList("mistakes");
 const selectCustomQuestions = flatList("customQuestions");
-const selectFeedback = flatList("feedback");
+export const selectFeedback = flatList("feedback");
 
+export const selectBank = () => bank;
 export const selectDrill = (state) => state.drill;
 export const selectResetId = (state) => state.records.settings.resetId;
 const selectResetAt = (state) => state.records.settings.statsResetAt;
@@ -72,6 +73,23 @@ export const selectTally = createSelector(
   [(state) => state.records.attempts, selectResetId, selectResetAt],
   (pages, resetId, resetAt) => addTallies(pages.map((page) => tallyPage(page, resetId, resetAt))),
 );
+
+function countAnswers(...pages) {
+  const counts = new Map();
+  for (const page of pages) {
+    for (const { questionId } of page) counts.set(questionId, (counts.get(questionId) ?? 0) + 1);
+  }
+  return counts;
+}
+
+const countEarlierAnswers = lruMemoize(countAnswers);
+
+/** A function from a question's id to how often it was ever answered, resets included. */
+export function selectTimesAnswered({ records: { attempts: pages } }) {
+  const earlier = countEarlierAnswers(...pages.slice(0, -1));
+  const latest = countAnswers(...pages.slice(-1));
+  return (id) => (earlier.get(id) ?? 0) + (latest.get(id) ?? 0);
+}
 
 export const selectSessionHistory = createSelector(
   [selectSessions, selectResetId, selectResetAt],

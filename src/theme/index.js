@@ -34,6 +34,7 @@ export const sizes = {
   icon: 22,
   largeIcon: 44,
   textArea: 112,
+  bars: 150,
   column: 640,
 };
 
@@ -64,6 +65,7 @@ export const layout = {
   wrap: { flexDirection: "row", alignItems: "center", flexWrap: "wrap", gap: space.sm },
   spread: { justifyContent: "space-between" },
   tight: { gap: space.xs },
+  snug: { gap: space.sm },
   stack: { gap: space.md },
   column: { width: "100%", maxWidth: sizes.column, alignSelf: "center" },
 };

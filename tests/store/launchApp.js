@@ -3,13 +3,6 @@ import { abandonSession, moveOn, submitAnswer } from "@/store/drillActions";
 import { launch } from "@/store/saving";
 import { answerOf } from "../support/records";
 
-let uptimeMs = 0;
-jest.spyOn(performance, "now").mockImplementation(() => uptimeMs);
-
-export const passTime = (ms) => {
-  uptimeMs += ms;
-};
-
 /** Starts the real store on a storage, as opening the app does. */
 export async function launchApp(storage) {
   const store = createStore(storage);
@@ -27,11 +20,13 @@ export async function launchApp(storage) {
       while (app.status().isWriting) await new Promise(setImmediate);
       return result;
     },
-    async answer(isRight) {
+    async grade(isRight, isHelped) {
       const question = app.question();
       const value = answerOf(question) * (isRight ? 1 : 3);
-      await app.run(submitAnswer({ questionId: question.id, value, durationMs: 1000 }));
-      passTime(1000);
+      await app.run(submitAnswer({ questionId: question.id, value, isHelped, durationMs: 1000 }));
+    },
+    async answer(isRight, isHelped) {
+      await app.grade(isRight, isHelped);
       store.dispatch(moveOn());
     },
     quit: () => app.run(abandonSession(app.drill().session?.id)),

@@ -4,20 +4,27 @@ import { Announced } from "../Announced";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { AnswerReview } from "../working/AnswerReview";
+import { spokenDiagnosis } from "../working/Diagnosis";
 
 // Keeps phones from drawing the tick as an emoji.
 const AS_TEXT = "\uFE0E";
 
-export function Verdict({ review, mistakeNote }) {
-  const { correct, isExact, expected, diagnosis } = review;
+function titleOf({ correct, given }, isHelped) {
+  if (!correct) return "Not quite";
+  if (isHelped) return "Correct, with help";
+  return given ? "Correct: close enough" : "Correct";
+}
+
+export function Verdict({ review, isHelped, mistakeNote, onLook, titleRef }) {
+  const { correct, expected, diagnosis } = review;
   const tone = correct ? "correct" : "wrong";
-  const praise = isExact ? "Correct" : "Correct: close enough";
-  const title = correct ? praise : "Not quite";
-  const spoken = [`${title}. The answer is ${expected}.`, diagnosis?.fact, diagnosis?.cause];
+  const title = titleOf(review, isHelped);
+  const spoken = [`${title}. The answer is ${expected}.`, diagnosis && spokenDiagnosis(diagnosis)];
   return (
     <Announced message={spoken.filter(Boolean).join(" ")}>
       <Card style={styles.card}>
         <AppText
+          ref={titleRef}
           testID="verdict"
           variant="title"
           tone={tone}
@@ -25,7 +32,7 @@ export function Verdict({ review, mistakeNote }) {
         >
           {`${correct ? "✔" : "✘"}${AS_TEXT} ${title}`}
         </AppText>
-        <AnswerReview review={review} />
+        <AnswerReview review={review} onLook={onLook} />
         {mistakeNote && <AppText variant="hint">{mistakeNote}</AppText>}
       </Card>
     </Announced>
@@ -33,12 +40,11 @@ export function Verdict({ review, mistakeNote }) {
 }
 
 const styles = StyleSheet.create({
-  card: { gap: space.sm, paddingTop: 0 },
+  card: { gap: space.sm, paddingTop: 0, paddingBottom: space.md },
   banner: {
     marginHorizontal: -space.lg,
-    marginBottom: space.xs,
     paddingHorizontal: space.lg,
-    paddingVertical: space.md,
+    paddingVertical: space.sm,
     borderTopLeftRadius: radius.card,
     borderTopRightRadius: radius.card,
   },

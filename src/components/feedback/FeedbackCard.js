@@ -1,8 +1,7 @@
 import { memo, useState } from "react";
 import { View } from "react-native";
-import { CATEGORY_NAMES, feedbackMessage } from "@/domain/feedback";
-import { formatDay } from "@/domain/format";
-import { promptOf } from "@/domain/questionTypes";
+import { CATEGORY_NAMES, feedbackMessage, reportedText } from "@/domain/feedback";
+import { formatDay, joinUnits } from "@/domain/format";
 import { layout } from "@/theme";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
@@ -28,7 +27,10 @@ export const FeedbackCard = memo(function FeedbackCard({ entry, question, onShar
       </View>
       <AppText selectable>{entry.text}</AppText>
       {Boolean(entry.questionId) && (
-        <AppText variant="hint" selectable>{`Question: ${promptOf(question)}`}</AppText>
+        <AppText
+          variant="hint"
+          selectable
+        >{`Question: ${joinUnits(reportedText(entry, question))}`}</AppText>
       )}
       <ErrorLine message={couldShare ? null : NO_SHARE_SHEET} />
     </RecordCard>

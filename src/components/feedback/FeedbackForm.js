@@ -1,6 +1,6 @@
 import { CATEGORY_NAMES } from "@/domain/feedback";
+import { joinUnits } from "@/domain/format";
 import { countCharacters, MAX_FEEDBACK_LENGTH } from "@/domain/limits";
-import { promptOf } from "@/domain/questionTypes";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { Card, TintedBox } from "../Card";
@@ -9,7 +9,7 @@ import { TextField } from "../TextField";
 
 /** form comes from useFeedbackForm. */
 export function FeedbackForm({ form, onPickQuestion }) {
-  const { draft, change, question, error } = form;
+  const { draft, change, question, error, textRef, unlink } = form;
   return (
     <Card>
       <Segments
@@ -20,6 +20,7 @@ export function FeedbackForm({ form, onPickQuestion }) {
         onChange={(category) => change({ category })}
       />
       <TextField
+        ref={textRef}
         multiline
         label="Your feedback"
         value={draft.text}
@@ -27,15 +28,10 @@ export function FeedbackForm({ form, onPickQuestion }) {
         error={error}
         hint={`${countCharacters(draft.text)} of ${MAX_FEEDBACK_LENGTH} characters`}
       />
-      {draft.questionId ? (
+      {question ? (
         <TintedBox>
-          <AppText>{`Question: ${promptOf(question)}`}</AppText>
-          <Button
-            kind="plain"
-            icon="close"
-            title="Unlink question"
-            onPress={() => change({ questionId: undefined })}
-          />
+          <AppText>{`Question: ${joinUnits(question.prompt)}`}</AppText>
+          <Button kind="plain" icon="close" title="Unlink question" onPress={unlink} />
         </TintedBox>
       ) : (
         <Button kind="plain" icon="link-outline" title="Link a question" onPress={onPickQuestion} />

@@ -1,5 +1,6 @@
 import { useState } from "react";
 import { searchQuestions } from "@/domain/feedback";
+import { joinUnits } from "@/domain/format";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
 import { EmptyNotice } from "../EmptyNotice";
@@ -12,6 +13,7 @@ export function QuestionPicker({ questions, onPick }) {
   return (
     <ListBody
       data={searchQuestions(questions, search)}
+      shortestRow={88}
       ListHeaderComponent={
         <TextField label="Search the questions" value={search} onChangeText={setSearch} />
       }
@@ -25,7 +27,7 @@ export function QuestionPicker({ questions, onPick }) {
       renderItem={({ item }) => (
         <Touchable onPress={() => onPick(item.id)}>
           <Card>
-            <AppText>{item.prompt}</AppText>
+            <AppText>{joinUnits(item.prompt)}</AppText>
           </Card>
         </Touchable>
       )}

@@ -10,7 +10,7 @@ const isLeftSwipe = (_, { dx, dy }) => -dx > SWIPE_BEGINS_AT && -dx > 2 * Math.a
 
 /**
  * children is called with whether a swipe is under way. onRemove asks first, so the row
- * slides back once it has its answer.
+ * slides back either way.
  *
  * Not gesture-handler's swipeable: with Reanimated it adds 1 MB and slows every row.
  */
@@ -29,8 +29,8 @@ export function SwipeToRemove({ onRemove, children }) {
       onPanResponderGrant: () => setIsSwiping(true),
       onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(dx, 0)),
       onPanResponderTerminate: slideBack,
-      async onPanResponderRelease(_, { dx }) {
-        if (-dx > SWIPE_REMOVES_AT) await onRemove();
+      onPanResponderRelease(_, { dx }) {
+        if (-dx > SWIPE_REMOVES_AT) onRemove();
         slideBack();
       },
     });

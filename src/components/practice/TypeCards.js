@@ -1,8 +1,8 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { pluralise } from "@/domain/format";
 import { TYPE_NAMES } from "@/domain/questionTypes";
-import { accuracyPercent } from "@/domain/statistics";
-import { space } from "@/theme";
+import { accuracyText } from "@/domain/statistics";
+import { layout } from "@/theme";
 import { OptionCard } from "../OptionCard";
 
 const ICONS = {
@@ -14,10 +14,10 @@ const ICONS = {
 
 export function TypeCards({ value, onChange, bankCounts, tally }) {
   return (
-    <View role="radiogroup" aria-label="Question type" style={styles.cards}>
+    <View role="radiogroup" aria-label="Question type" style={layout.snug}>
       {Object.entries(TYPE_NAMES).map(([type, name]) => {
         const score = tally[type];
-        const accuracy = score.answered ? `${accuracyPercent(score)}% correct` : "not tried yet";
+        const accuracy = score.answered ? accuracyText(score) : "not tried yet";
         return (
           <OptionCard
             key={type}
@@ -32,5 +32,3 @@ export function TypeCards({ value, onChange, bankCounts, tally }) {
     </View>
   );
 }
-
-const styles = StyleSheet.create({ cards: { gap: space.sm } });

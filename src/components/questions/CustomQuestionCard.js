@@ -3,6 +3,7 @@ import { TYPE_NAMES } from "@/domain/questionTypes";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { Button } from "../Button";
+import { Prompt } from "../Prompt";
 import { RecordCard } from "../RecordCard";
 
 export const CustomQuestionCard = memo(function CustomQuestionCard({ question, onEdit, onDelete }) {
@@ -20,7 +21,8 @@ export const CustomQuestionCard = memo(function CustomQuestionCard({ question, o
       }
     >
       <Badge>{TYPE_NAMES[question.type]}</Badge>
-      <AppText variant="strong">{question.prompt}</AppText>
+      <Prompt question={question} />
+      {Boolean(question.note) && <AppText>{question.note}</AppText>}
     </RecordCard>
   );
 });

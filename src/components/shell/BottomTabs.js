@@ -1,15 +1,22 @@
-import { StyleSheet, View } from "react-native";
+import { Platform, StyleSheet, View } from "react-native";
 import { colors, radius, sizes, space, tones } from "@/theme";
 import { AppText } from "../AppText";
 import { Icon } from "../Icon";
 import { Touchable } from "../Touchable";
-import { useIsKeyboardOpen } from "../useIsKeyboardOpen";
+
+const MOST_COUNTED = 99;
+
+// iOS has no trait for a tab, only for the bar, so there a tab is a button.
+const ROLES = Platform.select({
+  ios: { bar: { accessibilityRole: "tabbar" }, tab: "button" },
+  default: { bar: { role: "tablist" }, tab: "tab" },
+});
 
 function Tab({ title, icon, count, isSelected, onPress }) {
   const tone = isSelected ? "primary" : "neutral";
   return (
     <Touchable
-      role="tab"
+      role={ROLES.tab}
       aria-selected={isSelected}
       aria-label={count ? `${title} ${count} open` : title}
       onPress={onPress}
@@ -22,8 +29,8 @@ function Tab({ title, icon, count, isSelected, onPress }) {
         {title}
       </AppText>
       {count > 0 && (
-        <AppText variant="badge" aria-hidden style={styles.count}>
-          {count}
+        <AppText variant="badge" aria-hidden testID="tab-count" style={styles.count}>
+          {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
         </AppText>
       )}
     </Touchable>
@@ -32,9 +39,8 @@ function Tab({ title, icon, count, isSelected, onPress }) {
 
 /** Unlike the router's own bar, this one wraps where large text would be cut short. */
 export function BottomTabs({ tabs, selected, onSelect }) {
-  if (useIsKeyboardOpen()) return null;
   return (
-    <View role="tablist" style={styles.bar}>
+    <View {...ROLES.bar} style={styles.bar}>
       {tabs.map((tab) => (
         <Tab
           key={tab.name}
@@ -67,8 +73,10 @@ const styles = StyleSheet.create({
   selected: { backgroundColor: tones.primary.tint },
   count: {
     position: "absolute",
-    top: space.xxs,
-    right: "12%",
+    top: 0,
+    // It starts at the icon's right edge and grows away from it.
+    left: "50%",
+    marginLeft: sizes.icon / 2 + space.xs,
     minWidth: sizes.smallIcon,
     paddingHorizontal: space.xs,
     borderRadius: radius.pill,

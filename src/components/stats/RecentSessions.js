@@ -7,12 +7,15 @@ import { Card } from "../Card";
 
 const MODE_NAMES = { ...SOURCE_NAMES, both: "Bank and my questions", mistakes: "Mistakes" };
 
-function SessionRow({ mode, typeFilter, startedAt, status, length, answeredCount, correctCount }) {
+function SessionRow({ session }) {
+  const { mode, typeFilter, startedAt, status, length, answeredCount, correctCount, helpedCount } =
+    session;
   return (
     <View testID="session" accessible style={styles.row}>
       <View style={layout.fill}>
         <AppText variant="strong">{TYPE_NAMES[typeFilter]}</AppText>
         <AppText variant="hint">{`${formatDayAndTime(startedAt)} · ${MODE_NAMES[mode]}`}</AppText>
+        {helpedCount > 0 && <AppText variant="hint">{`${helpedCount} right with help`}</AppText>}
         {status !== "completed" && (
           <AppText variant="label" tone="warning">
             {`${status === "active" ? "In progress" : "Abandoned"} after ${answeredCount} of ${length}`}
@@ -29,7 +32,7 @@ export function RecentSessions({ sessions }) {
     <Card>
       <Heading>Recent sessions</Heading>
       {sessions.map((session) => (
-        <SessionRow key={session.id} {...session} />
+        <SessionRow key={session.id} session={session} />
       ))}
     </Card>
   );

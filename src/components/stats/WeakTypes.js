@@ -1,6 +1,6 @@
 import { StyleSheet, View } from "react-native";
 import { TYPE_NAMES } from "@/domain/questionTypes";
-import { accuracyPercent, findWeakTypes } from "@/domain/statistics";
+import { accuracyText, findWeakTypes } from "@/domain/statistics";
 import { layout } from "@/theme";
 import { AppText, Heading } from "../AppText";
 import { Button } from "../Button";
@@ -16,7 +16,9 @@ export function WeakTypes({ tally, onPractise }) {
         <TintedBox key={score.type} testID="weak-type" tone="warning" style={styles.row}>
           <View style={layout.shrink}>
             <AppText variant="strong">{TYPE_NAMES[score.type]}</AppText>
-            <AppText variant="label" tone="warning">{`${accuracyPercent(score)}% correct`}</AppText>
+            <AppText variant="label" tone="warning">
+              {accuracyText(score)}
+            </AppText>
           </View>
           <Button
             title="Practise"

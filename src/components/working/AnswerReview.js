@@ -1,7 +1,7 @@
-import { StyleSheet, View } from "react-native";
-import { layout, space } from "@/theme";
+import { View } from "react-native";
+import { layout } from "@/theme";
 import { AppText } from "../AppText";
-import { TintedBox } from "../Card";
+import { Diagnosis } from "./Diagnosis";
 
 export function AnswerLine({ label, value, tone }) {
   return (
@@ -14,37 +14,15 @@ export function AnswerLine({ label, value, tone }) {
   );
 }
 
-function Diagnosis({ fact, cause, step }) {
-  return (
-    <TintedBox tone="warning" testID="diagnosis" style={styles.diagnosis}>
-      <AppText variant="strong" tone="warning">
-        {fact}
-      </AppText>
-      <AppText>
-        {cause
-          ? `${cause} Look at step\u00A0${step}.`
-          : "Compare your working with the five steps."}
-      </AppText>
-    </TintedBox>
-  );
-}
-
 /** The pupil's answer beside the right one, and the slip. review comes from reviewAnswer. */
-export function AnswerReview({ review, givenLabel = "Your answer" }) {
+export function AnswerReview({ review, givenLabel = "Your answer", onLook }) {
   return (
-    <View style={styles.review}>
-      <View style={layout.shrink}>
-        {!(review.correct && review.isExact) && (
-          <AnswerLine label={givenLabel} value={review.given} />
-        )}
+    <View style={layout.snug}>
+      <View>
+        {review.given && <AnswerLine label={givenLabel} value={review.given} />}
         <AnswerLine label="Correct answer" value={review.expected} tone="correct" />
       </View>
-      {review.diagnosis && <Diagnosis {...review.diagnosis} />}
+      {review.diagnosis && <Diagnosis testID="diagnosis" {...review.diagnosis} onLook={onLook} />}
     </View>
   );
 }
-
-const styles = StyleSheet.create({
-  review: { gap: space.sm },
-  diagnosis: { gap: 0 },
-});

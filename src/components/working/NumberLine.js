@@ -4,96 +4,112 @@ import { colors, layout, sizes, space, tones } from "@/theme";
 import { AppText } from "../AppText";
 import { TintedBox } from "../Card";
 
-const at = (position) => ({ left: `${position * 100}%` });
+const percent = (position) => `${position * 100}%`;
 
-// The near and far labels each have a row to themselves, so they can never overlap.
-function Side({ name, near, far, position, style }) {
+/** One side's lengths, and the arrow from the scale's length to the question's. */
+function Side({ side, marks, times }) {
+  const [near, far] = marks.length > 1 ? marks : [null, marks[0]];
+  const label = (mark) => (
+    <AppText variant="label" tone={mark.tone} style={layout.shrink}>
+      {mark[side]}
+    </AppText>
+  );
+  // The labels share a row, so one gives way to the other and they never overlap.
   return (
-    <View style={style}>
-      <View style={[layout.row, layout.spread]}>
-        <AppText variant="badge">{name}</AppText>
-        <AppText variant="label" tone="primary" style={styles.farLabel}>
-          {far}
-        </AppText>
-      </View>
+    <View style={styles.side}>
+      <View style={[styles.indent, near && { maxWidth: percent(near.position) }]} />
+      {near && label(near)}
       {near && (
-        <View style={styles.nearRow}>
-          <View style={{ flexGrow: position }} />
-          <AppText variant="label" tone="correct" style={layout.shrink}>
-            {near}
+        <View style={[styles.arrow, near.tone === "primary" && styles.leftwards]}>
+          <View style={styles.shaft} />
+          <AppText variant="label" style={layout.shrink}>
+            {times}
           </AppText>
-          <View style={{ flexGrow: 1 - position }} />
+          <View style={styles.shaft} />
+          <View style={[styles.head, near.tone === "primary" && styles.turned]} />
         </View>
       )}
+      {label(far)}
     </View>
   );
 }
 
-export function NumberLine({ solution }) {
-  const { marks, ticks, description } = numberLine(solution);
-  const far = marks[marks.length - 1];
-  const near = marks.length > 1 ? marks[0] : null;
+/** hidden is passed on to numberLine. */
+export function NumberLine({ solution, ...hidden }) {
+  const { base, own, times, ticks, description } = numberLine(solution, hidden);
+  const marks = [base && { ...base, tone: "correct" }, { ...own, tone: "primary" }]
+    .filter(Boolean)
+    .sort((a, b) => a.position - b.position);
   return (
-    <TintedBox tone="neutral" style={layout.stack}>
-      <View
-        role="img"
-        accessible
-        aria-label="Double number line: map above, ground below"
-        style={styles.picture}
-      >
-        <Side name="Map" near={near?.map} far={far.map} position={near?.position} />
-        <View style={styles.lines}>
-          <AppText variant="badge" style={styles.zero}>
-            0
-          </AppText>
-          {ticks.map((position) => (
-            <View key={position} style={[styles.tick, at(position)]} />
-          ))}
-          <View style={[styles.mark, at(0)]} />
-          {near && <View style={[styles.mark, styles.nearMark, at(near.position)]} />}
-          <View style={[styles.mark, styles.farMark, at(1)]} />
-        </View>
-        <Side
-          name="Ground"
-          near={near?.ground}
-          far={far.ground}
-          position={near?.position}
-          style={styles.mirrored}
-        />
+    <TintedBox
+      testID="number-line"
+      tone="neutral"
+      role="img"
+      accessible
+      aria-label={`Number line. ${description}`}
+      style={styles.picture}
+    >
+      <AppText variant="badge">Map</AppText>
+      <Side side="map" marks={marks} times={times} />
+      <View style={styles.lines}>
+        <AppText variant="badge" style={styles.zero}>
+          0
+        </AppText>
+        {ticks.map((position) => (
+          <View key={position} style={[styles.tick, { left: percent(position) }]} />
+        ))}
+        {marks.map(({ position, tone }) => (
+          <View
+            key={tone}
+            style={[styles.mark, { left: percent(position), backgroundColor: tones[tone].color }]}
+          />
+        ))}
       </View>
-      <AppText variant="hint">{description}</AppText>
+      <Side side="ground" marks={marks} times={times} />
+      <AppText variant="badge">Ground</AppText>
     </TintedBox>
   );
 }
 
 const styles = StyleSheet.create({
-  picture: { paddingLeft: space.lg },
-  zero: { position: "absolute", left: -space.lg },
-  mirrored: { flexDirection: "column-reverse" },
-  farLabel: { ...layout.shrink, textAlign: "right" },
-  nearRow: {
+  picture: { gap: 0, paddingVertical: space.sm },
+  side: { flexDirection: "row", alignItems: "center" },
+  indent: { flexGrow: 1000 },
+  arrow: {
     flexDirection: "row",
-    paddingRight: space.xs,
-    borderRightWidth: sizes.border,
-    borderRightColor: colors.primary,
+    alignItems: "center",
+    flexGrow: 1,
+    flexShrink: 1,
+    paddingHorizontal: space.xs,
+    gap: space.xxs,
   },
+  leftwards: { flexDirection: "row-reverse" },
+  shaft: { flexGrow: 1, minWidth: space.xs, height: 1, backgroundColor: colors.body },
+  head: {
+    marginHorizontal: -space.xxs,
+    borderWidth: space.xs,
+    borderLeftWidth: space.sm,
+    borderRightWidth: 0,
+    borderColor: "transparent",
+    borderLeftColor: colors.body,
+  },
+  turned: { transform: [{ scaleX: -1 }] },
   lines: {
     justifyContent: "center",
-    height: sizes.marker + space.sm,
-    marginVertical: space.sm,
-    marginRight: sizes.border,
-    borderTopWidth: sizes.border,
-    borderBottomWidth: sizes.border,
+    height: sizes.marker,
+    marginVertical: space.xs,
+    marginLeft: space.lg,
+    marginRight: space.md,
+    borderWidth: sizes.border,
+    borderRightWidth: 0,
     borderColor: colors.body,
   },
+  zero: { position: "absolute", left: -space.lg - sizes.border },
   tick: { position: "absolute", top: 0, bottom: 0, width: 1, backgroundColor: colors.outline },
   mark: {
     position: "absolute",
-    top: -space.sm - sizes.border,
-    bottom: -space.sm - sizes.border,
+    top: -space.xs - sizes.border,
+    bottom: -space.xs - sizes.border,
     width: sizes.border,
-    backgroundColor: colors.body,
   },
-  nearMark: { backgroundColor: tones.correct.color },
-  farMark: { backgroundColor: colors.primary },
 });

@@ -2,35 +2,54 @@ import { StyleSheet, View } from "react-native";
 import { workingSteps } from "@/domain/teaching/steps";
 import { layout, radius, sizes, space, tones } from "@/theme";
 import { AppText } from "../AppText";
+import { useArrival } from "../focus/pane";
 
-function Step({ number, title, lines, isMarked }) {
-  const tone = isMarked ? "warning" : "primary";
+export function StepTitle({ number, title, tone = "primary" }) {
   return (
-    <View testID={`step-${number}`} accessible style={[styles.step, isMarked && styles.marked]}>
-      <View style={[layout.wrap, layout.spread]}>
-        <AppText variant="label" tone={tone} style={layout.shrink}>
-          {`${number}. ${title}`}
-        </AppText>
-        {isMarked && (
+    <AppText variant="label" tone={tone} style={layout.shrink}>
+      {`${number}. ${title}`}
+    </AppText>
+  );
+}
+
+export function Step({ number, title, parts, isMarked, children, ...props }) {
+  return (
+    <View {...props} style={[styles.step, isMarked && styles.marked]}>
+      {isMarked ? (
+        <View style={[layout.wrap, layout.spread]}>
+          <StepTitle number={number} title={title} tone="warning" />
           <AppText variant="badge" style={styles.flag}>
             Check this step
           </AppText>
-        )}
-      </View>
-      {lines.map(({ text, isEquation }, index) => (
-        <AppText key={index} variant={isEquation ? "strong" : "body"}>
-          {text}
-        </AppText>
-      ))}
+        </View>
+      ) : (
+        <StepTitle number={number} title={title} />
+      )}
+      {parts
+        .flatMap(({ lines }) => lines)
+        .map(({ text, isEquation }, index) => (
+          <AppText key={index} variant={isEquation ? "strong" : "body"}>
+            {text}
+          </AppText>
+        ))}
+      {children}
     </View>
   );
 }
 
-export function Steps({ solution, markedStep }) {
+/** Each rise of lookCount takes the pupil to the marked step. */
+export function Steps({ solution, markedStep, lookCount }) {
+  const [, arrival] = useArrival(markedStep && lookCount);
   return (
     <View style={layout.stack}>
       {workingSteps(solution).map((step) => (
-        <Step key={step.number} {...step} isMarked={step.number === markedStep} />
+        <Step
+          key={step.number}
+          testID={`step-${step.number}`}
+          accessible
+          {...step}
+          {...(step.number === markedStep && { ...arrival, isMarked: true })}
+        />
       ))}
     </View>
   );

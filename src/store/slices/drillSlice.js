@@ -3,10 +3,10 @@ import { createSlice } from "@reduxjs/toolkit";
 const initialState = {
   session: null,
   questions: [],
-  isShortPool: false,
+  notice: null,
   index: 0,
   attempts: [],
-  gradedAtMs: 0,
+  sessionMs: 0,
 };
 
 const drillSlice = createSlice({
@@ -14,13 +14,18 @@ const drillSlice = createSlice({
   initialState,
   reducers: {
     drillStarted: (_, { payload }) => ({ ...initialState, ...payload }),
-    answerGraded(state, { payload: { session, attempt, gradedAtMs } }) {
+    answerGraded(state, { payload: { session, attempt, sessionMs } }) {
       state.session = session;
       state.attempts.push(attempt);
-      state.gradedAtMs = gradedAtMs;
+      state.sessionMs = Math.max(0, sessionMs);
     },
     nextQuestionShown(state) {
       state.index += 1;
+    },
+    questionAdded(state, { payload: { session, question } }) {
+      state.session = session;
+      state.index += 1;
+      state.questions.splice(state.index, 0, question);
     },
     drillAbandoned(state, { payload: session }) {
       state.session = session;
@@ -28,6 +33,7 @@ const drillSlice = createSlice({
   },
 });
 
-export const { drillStarted, answerGraded, nextQuestionShown, drillAbandoned } = drillSlice.actions;
+export const { drillStarted, answerGraded, nextQuestionShown, questionAdded, drillAbandoned } =
+  drillSlice.actions;
 
 export const drillReducer = drillSlice.reducer;

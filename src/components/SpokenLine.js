@@ -1,0 +1,11 @@
+import { Announced } from "./Announced";
+import { AppText } from "./AppText";
+
+/** A line of text that screen readers speak as it comes and changes. */
+export function SpokenLine({ children, ...props }) {
+  return (
+    <Announced message={children} isPolite>
+      <AppText {...props}>{children}</AppText>
+    </Announced>
+  );
+}

@@ -1,0 +1,2 @@
+/** A phone's return key does not repeat, and it presses no button. */
+export const guardKeys = () => {};

@@ -1,0 +1,52 @@
+import { StyleSheet } from "react-native";
+import { space } from "@/theme";
+import { AppText } from "../AppText";
+import { Button } from "../Button";
+import { TintedBox } from "../Card";
+
+const GUESS = "It looks like you worked out";
+const NO_CAUSE = "Compare your working with the five steps.";
+
+export const spokenDiagnosis = ({ fact, sum, advice }) =>
+  `${sum ? `${GUESS} ${sum}.` : fact} ${advice ?? NO_CAUSE}`;
+
+/** The pupil's own sum, or else how far out the number is, and then the advice. */
+export function Diagnosis({ fact, sum, advice, step, onLook, testID }) {
+  const hasLink = Boolean(step && onLook);
+  return (
+    <TintedBox tone="warning" testID={testID} style={[styles.box, hasLink && styles.linked]}>
+      {sum ? (
+        <AppText>
+          {`${GUESS}\n`}
+          <AppText testID="slip-sum" variant="strong" tone="warning">
+            {sum}
+          </AppText>
+          {`.\n${advice}`}
+        </AppText>
+      ) : (
+        <AppText>
+          <AppText variant="strong" tone="warning">
+            {fact}
+          </AppText>
+          {`\n${advice ?? NO_CAUSE}`}
+        </AppText>
+      )}
+      {hasLink && (
+        <Button
+          kind="plain"
+          tone="warning"
+          icon="arrow-down"
+          title={`Look at step ${step}`}
+          onPress={onLook}
+          style={styles.link}
+        />
+      )}
+    </TintedBox>
+  );
+}
+
+const styles = StyleSheet.create({
+  box: { gap: 0 },
+  linked: { paddingBottom: 0 },
+  link: { alignSelf: "flex-start", marginLeft: -space.sm },
+});
