@@ -11,8 +11,19 @@ export const removeMistake = (questionId) => commit([removeRecord("mistakes", qu
 export const resetStatistics = () =>
   commit([changeSettings({ statsResetAt: now(), resetId: newId() })]);
 
-export const deleteCustomQuestion = (id) =>
-  commit([removeRecord("customQuestions", id), removeRecord("mistakes", id)]);
+/** Feedback with no copy of its question's text gets one, before the question changes. */
+const keepReportedText = (id) => (dispatch, getState) => {
+  const questionText = selectQuestionsById(getState()).get(id)?.prompt;
+  const edits = selectFeedback(getState())
+    .filter((entry) => entry.questionId === id && !entry.questionText)
+    .map((entry) => putRecord("feedback", { ...entry, questionText }));
+  if (edits.length > 0) dispatch(commit(edits));
+};
+
+export const deleteCustomQuestion = (id) => (dispatch) => {
+  dispatch(keepReportedText(id));
+  dispatch(commit([removeRecord("customQuestions", id), removeRecord("mistakes", id)]));
+};
 
 export const deleteFeedback = (id) => commit([removeRecord("feedback", id)]);
 
@@ -36,11 +47,7 @@ export const saveQuestion = (id, fields) => (dispatch, getState) => {
     edits.push(putRecord("mistakes", edited));
     undoing.push(putRecord("mistakes", mistake));
   }
-  // An entry with no text of its own would follow the edit.
-  for (const entry of selectFeedback(getState())) {
-    if (entry.questionId !== id || entry.questionText) continue;
-    edits.push(putRecord("feedback", { ...entry, questionText: before.prompt }));
-  }
+  dispatch(keepReportedText(id));
   dispatch(commit(edits));
   return commit(undoing);
 };

@@ -81,7 +81,7 @@ test("6. mastering a mistake", async ({ app }) => {
     await app.tab("Mistakes");
   }
   await expect(app.radio("Open")).toBeChecked();
-  await expect(app.text("No mistakes match these filters")).toBeVisible();
+  await expect(app.text("Every mistake mastered. Well done!")).toBeVisible();
   await app.choose("Mastered");
   await expect(app.id("mistake")).toContainText("Mastered");
 });

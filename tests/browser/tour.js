@@ -51,6 +51,45 @@ const TOUR = {
     await see("summary-all-right");
   },
 
+  async help(app, see) {
+    await app.open();
+    await app.tap("How scale works");
+    await see("how-scale-works");
+    await app.button("Show working").last().click();
+    await app.id("step-5").scrollIntoViewIfNeeded();
+    await see("how-scale-works-example");
+
+    await drillOn(app, byId("b-m64"));
+    await app.tap("Help me");
+    await see("help-opened");
+    await app.id("guide-input").fill("16");
+    await app.tap("Check");
+    await see("help-wrong-number");
+    await app.tap("Show me");
+    await app.tap("Multiply");
+    await see("help-wrong-choice");
+    await app.tap("Divide");
+    await app.tap("Show me");
+    await see("help-last-sum");
+    await app.submit("6.4");
+    await see("help-verdict");
+    await app.tap("Next");
+    await see("help-summary");
+  },
+
+  async "a drawn map"(app, see) {
+    await drillOn(app, byId("b-r80"));
+    await see("map-asking");
+    await app.tap("Help me");
+    await see("map-help");
+    await app.submit("0.07");
+    await app.id("number-line").scrollIntoViewIfNeeded();
+    await see("map-working");
+    await app.page.goto("/mistakes");
+    await app.id("map-picture").scrollIntoViewIfNeeded();
+    await see("map-card");
+  },
+
   async "longest questions"(app, see) {
     await drillOn(app, byId("b-m63"));
     await see("drill-bar");
@@ -72,7 +111,7 @@ const TOUR = {
   },
 
   async "a history"(app, see) {
-    await app.open("/practice", history({ answers: 300, mistakes: 194 }));
+    await app.open("/practice", history({ answers: 300, mistakes: bank.length + 2 }));
     await app.choose("Find scale");
     await app.choose("My questions");
     await see("practice-short-pool");
@@ -81,7 +120,10 @@ const TOUR = {
     await app.text("Show working").first().click();
     await app.id("step-1").scrollIntoViewIfNeeded();
     await see("mistakes-working");
+    await app.tap("Show more filters");
+    await see("mistakes-filters");
     await app.choose("Mastered");
+    await app.choose("Real distance");
     await app.choose("My questions");
     await see("mistakes-no-match");
     await app.tab("Stats");
@@ -107,6 +149,8 @@ const TOUR = {
     await app.id("segment-input").fill("7");
     await app.id("represents-input").fill("1");
     await see("convert-bar");
+    await app.id("distance-input").fill("14");
+    await see("convert-bar-distance");
     await app.chooseIn("Bar segment length unit", "km");
     await see("convert-out-of-range");
   },
@@ -120,6 +164,12 @@ const TOUR = {
     await app.id("map-input").fill("4");
     await app.id("real-input").fill("2");
     await see("editor");
+    for (const choice of ["Find real distance", "The scale"]) await app.choose(choice);
+    await app.id("editor-scale-input").fill("25000");
+    await see("editor-scale");
+    await app.choose("In words");
+    await see("editor-words");
+    await app.choose("Find scale");
     await app.tap("Save");
     await app.id("custom-question").waitFor();
     await see("questions");
@@ -159,4 +209,4 @@ const TOUR = {
   },
 };
 
-module.exports = { drillOn, TOUR };
+module.exports = { byId, drillOn, TOUR };

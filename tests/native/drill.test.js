@@ -1,15 +1,18 @@
-import { router } from "expo-router";
-import { act, fireEvent, screen } from "expo-router/testing-library";
-import { AccessibilityInfo, Alert, AppState } from "react-native";
-import { customQuestion, mistakeOn } from "../support/records";
+import { fireEvent, screen, within } from "expo-router/testing-library";
+import { AccessibilityInfo, Alert } from "react-native";
+import { bank, customQuestion, mistakeOn, spaced } from "../support/records";
 import {
   answerAlert,
+  appBecomes,
+  goBack,
+  heard,
   openApp,
   relaunch,
   rightAnswer,
   stored,
   submit,
   tap,
+  tapAt,
   type,
   wait,
 } from "./phone";
@@ -41,12 +44,13 @@ test.each(["Find scale", "Find map distance", "Find real distance"])(
     }
     expect(screen.getByText("4 / 5")).toBeOnTheScreen();
     expect(screen.getByText("80%")).toBeOnTheScreen();
+    expect(within(screen.getByTestId("retry-item")).getByText(spaced(missed))).toBeOnTheScreen();
     await tap("Back to Practice");
     expect(screen.getAllByText(/80% correct/)).toHaveLength(2);
 
     await relaunch();
     await tap("Mistakes 1 open", "tab");
-    expect(screen.getByText(missed)).toBeOnTheScreen();
+    expect(screen.getByText(spaced(missed))).toBeOnTheScreen();
     expect(screen.getByText(/^Wrong 1 time /)).toBeOnTheScreen();
   },
 );
@@ -67,10 +71,12 @@ test("the field is ready to type in, and refused input is announced but not reco
   fireEvent(screen.getByTestId("answer-input"), "submitEditing");
   await wait();
   expect(screen.getByText("The answer is 1.5")).toBeOnTheScreen();
-  expect(AccessibilityInfo.announceForAccessibility.mock.calls.slice(-3).flat()).toEqual([
+  expect(heard().slice(-3)).toEqual([
     "Type a number first.",
     "Give this in km, not in m.",
-    expect.stringMatching(/^Not quite. The answer is 1.5 km. Your answer is 100 times too large/),
+    expect.stringMatching(
+      /^Not quite. The answer is 1.5 km. It looks like you worked out 3 × 50 000 ÷ 1000/,
+    ),
   ]);
 });
 
@@ -82,7 +88,7 @@ test("Back asks the same question as Quit", async () => {
   await answerAlert("Cancel");
   expect(screen).toHavePathname("/drill");
 
-  act(() => router.back());
+  await goBack();
   await answerAlert("Quit");
   expect(Alert.alert.mock.calls.map(([title]) => title)).toEqual(
     Array(2).fill("Quit this session?"),
@@ -91,17 +97,70 @@ test("Back asks the same question as Quit", async () => {
   expect(stored("sessions")).toMatchObject([{ status: "abandoned", answeredCount: 1 }]);
 });
 
-test("time in the background is not counted", async () => {
+test("the time taken includes reading the working, and no time in the background", async () => {
   await drillOwnQuestion();
-  const becomes = (state) => AppState.addEventListener.mock.lastCall[1](state);
   await wait(3000);
-  becomes("background");
+  appBecomes("background");
   await wait(600000);
-  becomes("active");
+  appBecomes("active");
+  await submit("15");
+  await wait(60000);
+  await tap("Try one like it");
   await wait(2000);
-  await submit("1.5");
+  await submit(rightAnswer());
   await tap("Next");
-  expect(screen.getByText("5 s")).toBeOnTheScreen();
+  expect(screen.getByText("1 min 6 s")).toBeOnTheScreen();
+  expect(stored("attempts").map(({ durationMs }) => Math.round(durationMs / 1000))).toEqual([3, 2]);
+});
+
+test("Back on the last verdict leads to the summary", async () => {
+  await drillOwnQuestion();
+  await submit("1.5");
+  await goBack();
+  expect(screen).toHavePathname("/drill/summary");
+  expect(Alert.alert).not.toHaveBeenCalled();
+});
+
+test("a double tap skips no verdict, and a quick tap elsewhere counts", async () => {
+  await drillOwnQuestion();
+  type("answer-input", "15");
+  await tapAt("Submit", 300, 700);
+  await tapAt("Next", 305, 695);
+  expect(screen.getByTestId("verdict")).toBeOnTheScreen();
+  await tapAt("Try one like it", 100, 700);
+  expect(screen.getByText("Question 2 of 2")).toBeOnTheScreen();
+});
+
+test("the keyboard waits on a drawn map", async () => {
+  await openApp("/mistakes", { mistakes: [mistakeOn(bank.find(({ picture }) => picture))] });
+  expect(screen.getByTestId("map-picture")).toBeOnTheScreen();
+  await tap("Practise filtered");
+  expect(screen.getByTestId("answer-input").props.autoFocus).toBe(false);
+});
+
+test("help is spoken step by step, and quitting it stores nothing", async () => {
+  await drillOwnQuestion();
+  AccessibilityInfo.sendAccessibilityEvent.mockClear();
+  await tap("Help me");
+  expect(AccessibilityInfo.sendAccessibilityEvent).toHaveBeenCalledWith(expect.anything(), "focus");
+  heard();
+  await tap("Divide");
+  await tap("Multiply");
+  type("guide-input", "abc");
+  await tap("Check");
+  type("guide-input", "150000");
+  await tap("Check");
+  expect(heard()).toEqual([
+    "Not quite. The ground is larger than the map, so multiply.",
+    expect.stringMatching(/^That’s right. real distance = map distance × N/),
+    "That is not a number. Use digits.",
+    "That’s right. 3 cm × 50 000 = 150 000 cm",
+    expect.stringMatching(/^Last sum.* 150 000 ÷ 100 000 = \?$/),
+  ]);
+
+  await goBack();
+  await answerAlert("Quit");
+  expect(global.phoneStorage.writes).toEqual([]);
 });
 
 test("a failed write is shown until Try again stores it, once", async () => {
@@ -116,17 +175,6 @@ test("a failed write is shown until Try again stores it, once", async () => {
   await tap("Try again");
   expect(screen.queryByText("Could not save — try again")).toBeNull();
   expect([stored("attempts").length, stored("mistakes")[0].wrongCount]).toEqual([1, 1]);
-});
-
-test("Remove asks first", async () => {
-  const question = customQuestion();
-  await openApp("/mistakes", { customQuestions: [question], mistakes: [mistakeOn(question)] });
-  await tap("Remove");
-  await answerAlert("Cancel");
-  expect(stored("mistakes")).toHaveLength(1);
-  await tap("Remove");
-  await answerAlert("Remove");
-  expect(screen.getByText("No mistakes yet — finish a drill to see them here.")).toBeOnTheScreen();
 });
 
 test.each(["/", "/drill", "/drill/summary"])(

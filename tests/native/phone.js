@@ -1,7 +1,8 @@
+import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
-import { Alert } from "react-native";
+import { Alert, AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from "react-native";
 import { memoryStorage } from "../support/memoryStorage";
-import { answerOf, bank, storedList, toStored, withPrompt } from "../support/records";
+import { answerOf, bank, spaced, storedList, toStored, withPrompt } from "../support/records";
 
 export const wait = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
 
@@ -19,15 +20,54 @@ async function mount(initialUrl) {
 export async function openApp(initialUrl = "/", records = {}) {
   global.phoneStorage = memoryStorage(toStored(records));
   jest.spyOn(Alert, "alert").mockClear();
+  heard();
   await mount(initialUrl);
   return global.phoneStorage;
 }
 
 export const stored = (list) => storedList(global.phoneStorage.dump(), list);
 
-export async function tap(name, role = "button") {
-  fireEvent.press(screen.getByRole(role, { name }));
+/** On iOS a tab is a button. */
+export const control = (name, role = "button") =>
+  screen.getByRole(role === "tab" && Platform.OS === "ios" ? "button" : role, { name });
+
+export async function tap(name, role) {
+  fireEvent.press(control(name, role));
   await wait();
+}
+
+/** A finger's tap at a place on the screen, and the short time before the next one. */
+export async function tapAt(name, pageX, pageY) {
+  fireEvent.press(control(name), { nativeEvent: { pageX, pageY }, timeStamp: Date.now() });
+  await wait(100);
+}
+
+/** Android's Back key, or the pop that the iOS swipe asks for. */
+export async function goBack() {
+  act(() => {
+    if (Platform.OS === "ios") router.back();
+    else DeviceEventEmitter.emit("hardwareBackPress");
+  });
+  await wait();
+}
+
+export const showKeyboard = (isShown = true) =>
+  act(() =>
+    DeviceEventEmitter.emit(isShown ? "keyboardDidShow" : "keyboardDidHide", {
+      endCoordinates: { screenY: 400 },
+    }),
+  );
+
+export function appBecomes(state) {
+  for (const [event, listener] of AppState.addEventListener.mock.calls) {
+    if (event === "change") listener(state);
+  }
+}
+
+/** What a screen reader has been told since the last call. */
+export function heard() {
+  const { mock } = AccessibilityInfo.announceForAccessibilityWithOptions;
+  return mock.calls.splice(0).map(([message]) => spaced(message));
 }
 
 export const type = (testId, text) =>
@@ -35,7 +75,7 @@ export const type = (testId, text) =>
 
 export async function answerAlert(label) {
   const [, , buttons] = Alert.alert.mock.lastCall;
-  await act(async () => buttons.find(({ text }) => text === label).onPress());
+  await act(async () => buttons.find(({ text }) => text === label).onPress?.());
   await wait();
 }
 

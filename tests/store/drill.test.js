@@ -237,3 +237,24 @@ test("a finished session stays finished if its extra question is left", async ()
   await app.quit();
   expect(app.list("sessions")).toMatchObject([{ length: 1, status: "completed" }]);
 });
+
+test("feedback stored with no question text keeps it through an edit and a deletion", async () => {
+  const question = customQuestion();
+  const entry = {
+    id: "f",
+    category: "bug",
+    text: "Odd",
+    questionId: "own",
+    createdAt: question.createdAt,
+  };
+  for (const change of [
+    saveQuestion("own", exercise(90, "2 cm", "m")),
+    deleteCustomQuestion("own"),
+  ]) {
+    const app = await launchApp(
+      memoryStorage(toStored({ customQuestions: [question], feedback: [entry] })),
+    );
+    await app.run(change);
+    expect(app.list("feedback")).toEqual([{ ...entry, questionText: question.prompt }]);
+  }
+});

@@ -43,7 +43,7 @@ function holds(left, sign, right) {
   const value = evaluate(left);
   if (units.size > 1) return false;
   if (sign === "=") return isEqual(value, fraction(figure));
-  return roundsTo(value, figure) && Math.abs(toFloat(value) / figure - 1) <= 0.00501;
+  return roundsTo(value, figure) && Math.abs(figure / toFloat(value) - 1) <= 0.00501;
 }
 
 export const equationsIn = (text) => [...plain(text).matchAll(EQUATION)];

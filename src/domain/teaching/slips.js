@@ -29,18 +29,16 @@ function conversionFaults(part) {
   const withFactor = (...units) => piece({ ...part, right: given(unitFactor(...units)) });
   return [
     { fault: "unconverted", instead: part.left },
-    ...ladder
-      .slice(1, -1)
-      .flatMap((unit) => [
-        { fault: "stoppedShort", unit, instead: withFactor(from, unit) },
-        from === "mm" && unit === "cm"
-          ? { fault: "mmAsCm", instead: withFactor(unit, to) }
-          : {
-              fault: "wrongFactor",
-              taken: [unitFactor(unit, to), ladder[ladder.length - 1]],
-              instead: withFactor(unit, to),
-            },
-      ]),
+    ...ladder.slice(1, -1).flatMap((unit) => [
+      { fault: "stoppedShort", unit, instead: withFactor(from, unit) },
+      from === "mm" && unit === "cm"
+        ? { fault: "mmAsCm", instead: withFactor(unit, to) }
+        : {
+            fault: "wrongFactor",
+            taken: [unitFactor(unit, to), ladder[ladder.length - 1]],
+            instead: withFactor(unit, to),
+          },
+    ]),
     ...wrongKmOnTheWayToMm(part),
     { fault: "convertedBackwards", instead: flipped(part) },
   ];

@@ -1,0 +1,68 @@
+import { screen } from "expo-router/testing-library";
+import { Alert } from "react-native";
+import { tones } from "@/theme";
+import { banked } from "../support/questions";
+import { history, mistakeOn, OWN, WITH_MISTAKE } from "../support/records";
+import { answerAlert, heard, openApp, stored, tap, tapAt } from "./phone";
+
+test("Remove asks once, however it is tapped, and only its action removes", async () => {
+  await openApp("/mistakes", WITH_MISTAKE);
+  await tapAt("Remove", 300, 400);
+  await tapAt("Remove", 300, 400);
+  expect(Alert.alert).toHaveBeenCalledTimes(1);
+  await answerAlert("Cancel");
+
+  // Android dismisses a cancelable dialog without calling any button.
+  await tap("Remove");
+  expect(Alert.alert.mock.lastCall[3]).toEqual({ cancelable: true });
+  expect(stored("mistakes")).toHaveLength(1);
+
+  await tap("Remove");
+  await answerAlert("Remove");
+  expect(screen.getByText("No mistakes yet — finish a drill to see them here.")).toBeOnTheScreen();
+});
+
+test("each filter narrows the list, and the count is spoken", async () => {
+  const mistakes = [
+    mistakeOn(OWN),
+    mistakeOn(banked("b-r2")),
+    mistakeOn(banked("b-s1")),
+    mistakeOn(banked("b-r3"), { status: "mastered", consecutiveCorrect: 2 }),
+  ];
+  await openApp("/mistakes", { customQuestions: [OWN], mistakes });
+  await tap("Show more filters");
+  const counts = [];
+  for (const choice of ["Real distance", "Bank", "Any status", "My questions", "Mastered"]) {
+    await tap(choice, "radio");
+    counts.push(screen.queryAllByTestId("mistake").length);
+  }
+  expect(counts).toEqual([2, 1, 2, 1, 0]);
+  expect(screen.getByText("No mistakes match these filters")).toBeOnTheScreen();
+  expect(heard().slice(0, 2)).toEqual(["3 mistakes", "2 mistakes · Real distance"]);
+});
+
+test("Stats lists the newest ten sessions, newest first", async () => {
+  const records = history({ answers: 120 });
+  records.sessions.forEach((session, index) => {
+    Object.assign(session, { correctCount: index, answeredCount: 20 });
+  });
+  await openApp("/stats", records);
+  const scores = screen.getAllByText(/ \/ 20$/).map(({ props }) => parseInt(props.children, 10));
+  expect(scores).toEqual([11, 10, 9, 8, 7, 6, 5, 4, 3, 2]);
+});
+
+test.each([
+  [4, "warning"],
+  [7, "correct"],
+])("with %d of 10 right, the accuracy tile's tone is %s", async (right, tone) => {
+  const records = history({ answers: 10 });
+  records.attempts.forEach((attempt, index) => Object.assign(attempt, { correct: index < right }));
+  await openApp("/stats", records);
+  expect(screen.getByTestId("accuracy")).toHaveStyle({ color: tones[tone].color });
+});
+
+test("a pool too short for the session is spoken", async () => {
+  await openApp();
+  await tap("My questions", "radio");
+  expect(heard()).toEqual(["No questions of this type yet"]);
+});
