@@ -1,9 +1,9 @@
 import { Stack } from "expo-router";
 import { useState } from "react";
 import { Provider } from "react-redux";
-import { Banner } from "@/components/shell/Banner";
 import { Frame } from "@/components/shell/Frame";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
+import { StorageBanners } from "@/components/shell/StorageBanners";
 import { backToPractice } from "@/services/navigation.service";
 import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
@@ -59,27 +59,14 @@ function Screens() {
         hint="Nothing has been changed or deleted."
         action="Try again"
         onAction={storage.retryRead}
+        otherAction="Carry on without saving"
+        onOtherAction={storage.turnSavingOff}
       />
     );
   }
   return (
     <>
-      {storage.writeFailed && (
-        <Banner
-          tone="wrong"
-          message="Could not save — try again"
-          action="Try again"
-          onAction={storage.retryWrite}
-        />
-      )}
-      {storage.foundDamage && (
-        <Banner
-          tone="warning"
-          message="Some saved records were damaged and have been kept aside. The rest are here."
-          action="OK"
-          onAction={storage.dismissDamage}
-        />
-      )}
+      <StorageBanners storage={storage} />
       <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError} />
     </>
   );

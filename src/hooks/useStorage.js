@@ -1,15 +1,21 @@
 import * as SplashScreen from "expo-splash-screen";
 import { useEffect } from "react";
-import { shallowEqual, useDispatch, useSelector } from "react-redux";
+import { shallowEqual, useSelector, useStore } from "react-redux";
 import { watchOtherTabs } from "@/services/otherTabs.service";
+import { warnBeforeUnload } from "@/services/unload.service";
 import { launch, readStorage, writeUnsaved } from "@/store/saving";
-import { damageAcknowledged, selectStorageStatus } from "@/store/slices/storageSlice";
+import {
+  damageAcknowledged,
+  savingTurnedOff,
+  selectStorageStatus,
+  selectUnsaved,
+} from "@/store/slices/storageSlice";
 
 SplashScreen.preventAutoHideAsync();
 
 /** Reports on storage. For the root layout only. */
 export function useStorage() {
-  const dispatch = useDispatch();
+  const { dispatch, getState } = useStore();
   const status = useSelector(selectStorageStatus, shallowEqual);
 
   useEffect(() => {
@@ -19,10 +25,13 @@ export function useStorage() {
     return watchOtherTabs(() => dispatch(readStorage()).catch(() => {}));
   }, [dispatch, status.phase]);
 
+  useEffect(() => warnBeforeUnload(() => selectUnsaved(getState()).length > 0), [getState]);
+
   return {
     ...status,
     retryRead: () => dispatch(launch()),
     retryWrite: () => dispatch(writeUnsaved()),
+    turnSavingOff: () => dispatch(savingTurnedOff()),
     dismissDamage: () => dispatch(damageAcknowledged()),
   };
 }

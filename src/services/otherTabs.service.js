@@ -1,2 +1,5 @@
-/** A phone runs one copy of the app, so nobody else writes. */
+// A phone runs one copy of the app, so nobody else writes.
+
 export const watchOtherTabs = () => () => {};
+
+export const whileOtherTabsWait = (task) => task();

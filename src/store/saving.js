@@ -1,11 +1,18 @@
-import { applyEdits, putRecord } from "@/domain/records/edits";
+import { applyEdits, isDeletion, putRecord, rebaseEdits } from "@/domain/records/edits";
+import { isValidEdit } from "@/domain/records/shapes";
+import { whileOtherTabsWait } from "@/services/otherTabs.service";
+import { meansStorageIsFull } from "@/services/storageErrors";
 import { newId } from "./newId";
 import { selectSessions } from "./selectors";
 import {
   changeMade,
+  changeRefused,
   changeWritten,
+  damageRepaired,
   launchFailed,
   recordsRead,
+  selectIsSavingOff,
+  selectUnsaved,
   writingEnded,
   writingStarted,
 } from "./slices/storageSlice";
@@ -14,29 +21,51 @@ import {
 export const readStorage = () => async (dispatch, getState, archive) => {
   const fresh = await archive.read();
   if (!fresh) return;
-  const unsavedEdits = getState().storage.unsaved.flatMap((change) => change.edits);
-  dispatch(recordsRead({ ...fresh, records: applyEdits(fresh.records, unsavedEdits) }));
+  const unsaved = selectUnsaved(getState()).map(({ id, edits }) => ({
+    id,
+    edits: rebaseEdits(edits, fresh.earlier, fresh.records),
+  }));
+  const records = unsaved.reduce((result, { edits }) => applyEdits(result, edits), fresh.records);
+  dispatch(recordsRead({ records, unsaved, damaged: fresh.damaged }));
 };
 
-/** Writes the waiting changes in order. After a failure they wait for the next call. */
-export const writeUnsaved = () => async (dispatch, getState, archive) => {
-  if (getState().storage.isWriting) return;
-  dispatch(writingStarted());
+/** Writes the oldest waiting change or, if that fails, a deletion, which needs no room. */
+const writeOne = () => async (dispatch, getState, archive) => {
+  await dispatch(readStorage());
   try {
-    await dispatch(readStorage());
+    if (await archive.repair()) dispatch(damageRepaired());
     await archive.settle();
-    while (getState().storage.unsaved.length > 0) {
-      await archive.write(getState().storage.unsaved[0]);
-      dispatch(changeWritten());
-    }
-    dispatch(writingEnded({ failed: false }));
-  } catch {
-    dispatch(writingEnded({ failed: true }));
+    const [change] = selectUnsaved(getState());
+    if (!change) return;
+    await archive.write(change);
+    dispatch(changeWritten(change));
+  } catch (error) {
+    const deletion = selectUnsaved(getState()).find(({ edits }) => isDeletion(edits));
+    if (!deletion) throw error;
+    await archive.erase(deletion);
+    dispatch(changeWritten(deletion));
   }
 };
 
-/** Shows the edits at once and stores them all or none. */
+/** Writes the waiting changes. After a failure they wait for the next call. */
+export const writeUnsaved = () => async (dispatch, getState) => {
+  if (getState().storage.isWriting || selectIsSavingOff(getState())) return;
+  dispatch(writingStarted());
+  try {
+    do await whileOtherTabsWait(() => dispatch(writeOne()));
+    while (selectUnsaved(getState()).length > 0);
+    dispatch(writingEnded({ failed: false }));
+  } catch (error) {
+    dispatch(writingEnded({ failed: true, isFull: meansStorageIsFull(error) }));
+  }
+};
+
+/** Shows the edits at once and stores them all or none. It refuses what would not load again. */
 export const commit = (edits) => (dispatch) => {
+  if (!edits.every(isValidEdit)) {
+    dispatch(changeRefused());
+    return;
+  }
   dispatch(changeMade({ id: newId(), edits }));
   dispatch(writeUnsaved());
 };

@@ -1,4 +1,5 @@
 jest.mock("@react-native-async-storage/async-storage", () => ({
+  getAllKeys: () => global.phoneStorage.keys(),
   getItem: (key) => global.phoneStorage.get(key),
   setItem: (key, value) => global.phoneStorage.set(key, value),
   removeItem: (key) => global.phoneStorage.remove(key),

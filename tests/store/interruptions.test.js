@@ -66,6 +66,18 @@ test("killed at any write, each change is wholly there or wholly absent", async 
   expect([...new Set(changesKept)]).toEqual([0, 1, 2, 3, 4]);
 });
 
+test("replaying a change that spans two pages of answers doubles none", async () => {
+  const { attempts } = history({ answers: 102 });
+  const edits = attempts.slice(98).map((put) => ({ list: "attempts", put }));
+  const journal = { [`${PREFIX}journal`]: JSON.stringify({ id: "unfinished", edits }) };
+  for (const written of [98, 100, 102]) {
+    const stored = toStored({ attempts: attempts.slice(0, written) });
+    const storage = memoryStorage({ ...stored, ...journal });
+    expect((await launchApp(storage)).list("attempts")).toEqual(attempts);
+    expect(storedList(storage.dump(), "attempts")).toEqual(attempts);
+  }
+});
+
 /** The simple reference: what a list of accepted changes adds up to. */
 function reference(changes) {
   const mistakes = {};

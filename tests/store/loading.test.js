@@ -1,3 +1,4 @@
+import { parsePage } from "@/domain/records/parse";
 import { startPractice, startRedo } from "@/store/drillActions";
 import { saveFeedback } from "@/store/recordActions";
 import { launch, writeUnsaved } from "@/store/saving";
@@ -86,12 +87,12 @@ test.each([
 ])("%s in %s is kept aside once, and the rest loads", async (_, key, text, goodAttempts) => {
   const storage = memoryStorage({ [`${PREFIX}attempts`]: attemptsText, [PREFIX + key]: text });
   const app = await launchApp(storage);
-  expect(app.status().foundDamage).toBe(true);
+  expect(app.status().damage).toBe("keptAside");
   expect(app.list("attempts")).toEqual(attempts.slice(0, goodAttempts));
 
   await answerOne(app);
   const reopened = await launchApp(storage);
-  expect(reopened.status().foundDamage).toBe(false);
+  expect(reopened.status().damage).toBeNull();
   expect(reopened.list("attempts")).toHaveLength(goodAttempts + 1);
   expect(keptAside(storage)).toEqual([text]);
 });
@@ -101,19 +102,51 @@ test("a damaged value is replaced only once it is aside, and never replaces an e
   const storage = Object.assign(memoryStorage({ [key]: "first" }), { writesLeft: 0 });
   const app = await launchApp(storage);
   await answerOne(app);
-  expect(storage.dump()).toEqual({ [key]: "first" });
+  expect([storage.dump(), app.status().damage]).toEqual([{ [key]: "first" }, "found"]);
 
   storage.writesLeft = Infinity;
   await app.run(writeUnsaved());
+  expect(app.status().damage).toBe("keptAside");
   storage.values.set(key, "second");
   await launchApp(storage);
   expect(keptAside(storage)).toEqual(["first", "second"]);
 });
 
-test("a missing page hides none of the later ones", async () => {
-  const storage = memoryStorage(toStored(history({ answers: 950 })));
-  storage.values.delete(`${PREFIX}attempts:2`);
-  expect((await launchApp(storage)).list("attempts")).toHaveLength(850);
+test.each([
+  [[":2", ":3"], 800],
+  [["", ":1", ":2", ":3", ":4", ":5", ":6", ":7", ":8"], 100],
+])("missing pages %j hide no others, and are reported once", async (pages, intact) => {
+  const storage = memoryStorage(toStored(history({ answers: 1000 })));
+  for (const page of pages) storage.values.delete(`${PREFIX}attempts${page}`);
+  for (const damage of ["missing", null]) {
+    const app = await launchApp(storage);
+    expect([app.list("attempts").length, app.status().damage]).toEqual([intact, damage]);
+  }
+  expect(keptAside(storage)).toEqual([]);
+});
+
+test("one bad character anywhere in a page costs at most its own record", () => {
+  const scaleKey = { mapValue: 2, mapUnit: "cm", realValue: 1, realUnit: "km" };
+  const questions = ["plain", '"},{"id":"x"} \\', "ends in },{"].map((note, index) =>
+    customQuestion({ id: `q${index}`, scaleGivenAs: "words", scaleKey, note }),
+  );
+  const text = JSON.stringify(questions);
+  for (let at = 0; at < text.length; at += 1) {
+    for (const bad of ['"', "{", "}", "\\", "\0", ""]) {
+      const { value } = parsePage("customQuestions", text.slice(0, at) + bad + text.slice(at + 1));
+      const loaded = JSON.stringify(value);
+      const lost = questions.filter((question) => !loaded.includes(JSON.stringify(question)));
+      expect(lost.length).toBeLessThanOrEqual(1);
+    }
+  }
+});
+
+test("a bad character in the 80th answer of a page leaves the other 99", async () => {
+  const page = JSON.stringify(history({ answers: 100 }).attempts);
+  const storage = memoryStorage({
+    [`${PREFIX}attempts`]: page.replace('a00000079"', "a00000079?"),
+  });
+  expect((await launchApp(storage)).list("attempts")).toHaveLength(99);
 });
 
 test("a mistake whose question is gone is neither listed nor counted", async () => {
@@ -164,12 +197,4 @@ test("the longest feedback stays within 512 KB a value", async () => {
     await app.run(saveFeedback({ id: `f${count}`, category: "bug", text: "\u0001".repeat(1000) }));
   }
   expect(Math.max(...storage.writes.map(({ bytes }) => bytes))).toBeLessThanOrEqual(512 * KB);
-});
-
-test("two copies on one storage never overwrite each other", async () => {
-  const storage = memoryStorage(toStored(history({ answers: 98 })));
-  const [first, second] = [await launchApp(storage), await launchApp(storage)];
-  for (const app of [first, second, first, second]) await answerOne(app);
-  const reopened = await launchApp(storage);
-  expect([reopened.list("attempts").length, reopened.list("sessions").length]).toEqual([102, 14]);
 });

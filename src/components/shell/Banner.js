@@ -4,14 +4,32 @@ import { Announced } from "../Announced";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 
-export function Banner({ tone, message, action, onAction }) {
+export function Banner({ tone, message, detail, action, onAction }) {
   return (
-    <Announced message={message} style={{ backgroundColor: tones[tone].tint }}>
+    <Announced
+      message={detail ? `${message}. ${detail}` : message}
+      style={{ backgroundColor: tones[tone].tint }}
+    >
       <View style={styles.content}>
-        <AppText variant="label" tone={tone} style={layout.fill}>
-          {message}
-        </AppText>
-        <Button kind="plain" tone={tone} title={action} onPress={onAction} style={styles.action} />
+        <View style={layout.row}>
+          <AppText variant="label" tone={tone} style={layout.fill}>
+            {message}
+          </AppText>
+          {action && (
+            <Button
+              kind="plain"
+              tone={tone}
+              title={action}
+              onPress={onAction}
+              style={styles.action}
+            />
+          )}
+        </View>
+        {detail && (
+          <AppText variant="hint" tone={tone}>
+            {detail}
+          </AppText>
+        )}
       </View>
     </Announced>
   );
@@ -20,7 +38,7 @@ export function Banner({ tone, message, action, onAction }) {
 const styles = StyleSheet.create({
   content: {
     ...layout.column,
-    ...layout.row,
+    gap: space.xxs,
     paddingHorizontal: space.lg,
     paddingVertical: space.xs,
   },

@@ -2,8 +2,6 @@ import { isObject, isValidEdit, isValidRecord, isValidSetting } from "./shapes";
 
 // Each parser gives { value, damaged }: what can be used, and whether anything could not.
 
-const MOST_CUTS_TRIED = 8;
-
 function parseJson(text) {
   try {
     return JSON.parse(text);
@@ -12,21 +10,28 @@ function parseJson(text) {
   }
 }
 
-/** The records that precede the tear in a list that was cut short. */
-function recordsBeforeTear(text) {
-  let end = text.length;
-  for (let tries = 0; tries < MOST_CUTS_TRIED && end > 0; tries += 1) {
-    end = text.lastIndexOf("}", end - 1);
-    const records = parseJson(`${text.slice(0, end + 1)}]`);
-    if (Array.isArray(records)) return records;
+function leadingObject(text) {
+  for (const { index } of text.matchAll(/\}/g)) {
+    const object = parseJson(text.slice(0, index + 1));
+    if (object) return object;
   }
-  return [];
+  return undefined;
 }
+
+/** Every object that is still whole in broken JSON. A record holds at most one other object. */
+function wholeObjects(text) {
+  const starts = Array.from(text.matchAll(/\{"\w/g), ({ index }) => index);
+  return starts.map((start, position) => leadingObject(text.slice(start, starts[position + 2])));
+}
+
+/** A damaged page without these records. What is left loads as before. */
+export const cutRecords = (text, records) =>
+  records.reduce((rest, record) => rest.replace(JSON.stringify(record), ""), text);
 
 export function parsePage(list, text) {
   const parsed = parseJson(text);
   const isList = Array.isArray(parsed);
-  const records = isList ? parsed : recordsBeforeTear(text);
+  const records = isList ? parsed : wholeObjects(text);
   const value = records.filter((record) => isValidRecord(list, record));
   return { value, damaged: !isList || value.length < records.length };
 }
