@@ -1,25 +1,15 @@
 import { Stack } from "expo-router";
-import { useState } from "react";
 import { Provider } from "react-redux";
 import { Frame } from "@/components/shell/Frame";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
 import { StorageBanners } from "@/components/shell/StorageBanners";
 import { backToPractice } from "@/services/navigation.service";
+import { useLaunchedStore } from "@/hooks/useLaunchedStore";
 import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
 import "@/services/browserBack.service";
-import { deviceStorage } from "@/services/storage.service";
-import { createStore } from "@/store/createStore";
-import { launch } from "@/store/saving";
 
 const SCREEN_OPTIONS = { headerShown: false };
-
-// Reading begins before the first render ends, so Practice need not wait for an empty frame.
-function openStore() {
-  const store = createStore(deviceStorage);
-  store.dispatch(launch());
-  return store;
-}
 
 function RenderError({ retry }) {
   return (
@@ -73,7 +63,7 @@ function Screens() {
 }
 
 export default function RootLayout() {
-  const [store] = useState(openStore);
+  const store = useLaunchedStore();
   return (
     <Provider store={store}>
       <Frame>

@@ -1,5 +1,5 @@
 const { expect, test: base } = require("@playwright/test");
-const { answerOf, bank, storedList, toStored, withPrompt } = require("../support/records");
+const { answerOf, bank, PREFIX, storedList, toStored, withPrompt } = require("../support/records");
 
 /** The app as a user meets it: by roles, names and what is on screen. */
 function drive(page) {
@@ -34,7 +34,11 @@ function drive(page) {
       );
       await page.goto(path);
     },
-    stored: async (list) => storedList(await page.evaluate(() => ({ ...localStorage })), list),
+    /** The app's lock makes this wait for a write that is under way. */
+    async stored(list) {
+      const read = (lock) => navigator.locks.request(lock, () => ({ ...localStorage }));
+      return storedList(await page.evaluate(read, `${PREFIX}journal`), list);
+    },
 
     async start(...choices) {
       for (const choice of choices) await app.choose(choice);
@@ -47,7 +51,7 @@ function drive(page) {
     async currentQuestion() {
       await app.id("answer-input").waitFor();
       const prompt = await app.id("question").textContent();
-      return withPrompt([...bank, ...(await app.stored("customQuestions"))], prompt);
+      return withPrompt(bank, prompt) ?? withPrompt(await app.stored("customQuestions"), prompt);
     },
     /** Answers one question for each entry, right or wrong, and moves on. */
     async play(results) {
@@ -84,8 +88,9 @@ const test = base.extend({
       if (["error", "warning"].includes(message.type())) faults.push(message.text());
     });
     context.on("request", (request) => {
+      const isByScript = ["fetch", "xhr"].includes(request.resourceType());
       const isOwnFile =
-        request.url().startsWith(baseURL) && !["fetch", "xhr"].includes(request.resourceType());
+        request.url().startsWith(baseURL) && (!isByScript || request.serviceWorker());
       if (!isOwnFile) faults.push(`Request to ${request.url()}`);
     });
     await run(drive(page));
