@@ -1,55 +1,74 @@
-// Exports the web build to dist/ so that it runs from any folder of any static server.
+// Exports the web build to dist/ so that it runs from any folder of any static server, and offline.
 // Expo fixes the folder at build time and expects a server that rewrites unknown paths.
+const assert = require("node:assert");
 const fs = require("node:fs");
 const path = require("node:path");
+const vm = require("node:vm");
+const { generateSW } = require("workbox-build");
 const { runExpo } = require("./expo");
+const { routesOf } = require("./routes");
+const { startPage } = require("./startPage");
 
 const STAND_IN = "/APP_FOLDER";
 
-const routes = fs
-  .readdirSync("app", { recursive: true })
-  .map((file) => `/${file.replaceAll(path.sep, "/")}`)
-  .filter((file) => /\/[a-z]+\.js$/.test(file))
-  .map((file) => file.replace("/(tabs)", "").replace(/(\/index)?\.js$/, ""));
-
-/** Runs in the page. The folder is the page's own address less its route. */
-function startApp(route, bundle) {
-  const ending = route ? `${route}(/|/index.html)?$` : "/(index.html)?$";
-  const end = location.pathname.search(ending);
-  window.appFolder = location.pathname.slice(0, Math.max(end, 0));
-  // The front page goes straight to Practice, and saves the render that app/index.js would take.
-  if (end >= 0)
-    history.replaceState(null, "", window.appFolder + (route || "/practice") + location.search);
-  const script = document.createElement("script");
-  script.src = window.appFolder + bundle;
-  document.head.append(script);
+function findOne(text, pattern) {
+  const matches = [...text.matchAll(new RegExp(pattern, "g"))];
+  assert.equal(matches.length, 1, `Expo's page should have one ${pattern}`);
+  return matches[0];
 }
 
+/** Makes each string that starts with the stand-in start with the page's folder instead. */
+function freeFromFolder(file) {
+  const code = fs
+    .readFileSync(file, "utf8")
+    // The copy of the app's config, which nothing takes an address from.
+    .replace(`\\"${STAND_IN}\\"`, '\\"\\"')
+    .replaceAll(new RegExp(`(?<!\\\\)"${STAND_IN}([^"]*)"`, "g"), '(appFolder+"$1")');
+  assert(code.includes('(appFolder+"")'), "The router no longer takes its folder from a string.");
+  assert(!code.includes(STAND_IN), "The bundle names its folder in a new way.");
+  assert.doesNotThrow(() => new vm.Script(code), "The changed bundle does not parse.");
+  fs.writeFileSync(file, code);
+}
+
+function writePages(routes) {
+  const html = fs.readFileSync("dist/index.html", "utf8");
+  const [scriptTag, bundle] = findOne(html, `<script src="${STAND_IN}([^"]+)"[^>]*></script>`);
+  const [iconPath] = findOne(html, `${STAND_IN}/favicon.ico`);
+  // Inline, because a browser fetches the icon again on each change of screen.
+  const icon = `data:image/png;base64,${fs.readFileSync("assets/favicon.png", "base64")}`;
+  freeFromFolder(path.join("dist", bundle));
+
+  for (const route of routes) {
+    const start = `<script>(${startPage})(...${JSON.stringify([route, bundle])})</script>`;
+    const page = html.replace(iconPath, icon).replace(scriptTag, () => start);
+    assert(!page.includes(STAND_IN), "Expo's page names another file.");
+    fs.mkdirSync(`dist${route}`, { recursive: true });
+    // A server answers /stats from stats/index.html, and Workbox from stats.html.
+    fs.writeFileSync(`dist${route}/index.html`, page);
+    fs.writeFileSync(`dist${route || "/404"}.html`, page);
+  }
+}
+
+/** Without skipWaiting, a new release takes over only once every tab of the old one has closed. */
+async function writeServiceWorker() {
+  const { warnings } = await generateSW({
+    swDest: "dist/sw.js",
+    globDirectory: "dist",
+    globPatterns: ["**/*"],
+    globIgnores: ["404.html", "metadata.json"],
+    ignoreURLParametersMatching: [/./],
+    maximumFileSizeToCacheInBytes: 4 * 2 ** 20,
+    clientsClaim: true,
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+  });
+  assert.deepEqual(warnings, []);
+}
+
+const routes = routesOf(fs.readdirSync("app", { recursive: true }));
 runExpo(["export", "--platform", "web", ...process.argv.slice(2)], {
   env: { WEB_BASE_URL: STAND_IN },
   stdio: "inherit",
 });
-
-const html = fs.readFileSync("dist/index.html", "utf8");
-const [scriptTag, bundle] = html.match(`<script src="${STAND_IN}([^"]+)"[^>]*></script>`);
-// Inline, because a browser fetches the icon again on each change of screen.
-const icon = `data:image/png;base64,${fs.readFileSync("assets/favicon.png", "base64")}`;
-
-const bundleFile = path.join("dist", bundle);
-const code = fs.readFileSync(bundleFile, "utf8");
-fs.writeFileSync(
-  bundleFile,
-  code.replace(new RegExp(`(?<!\\\\)"${STAND_IN}([^"]*)"`, "g"), '(appFolder+"$1")'),
-);
-
-function writePage(file, route) {
-  const start = `<script>(${startApp})(...${JSON.stringify([route, bundle])})</script>`;
-  fs.mkdirSync(path.dirname(file), { recursive: true });
-  fs.writeFileSync(
-    file,
-    html.replace(`${STAND_IN}/favicon.ico`, icon).replace(scriptTag, () => start),
-  );
-}
-
-for (const route of routes) writePage(path.join("dist", route, "index.html"), route);
-writePage("dist/404.html", "");
+writePages(routes);
+writeServiceWorker();

@@ -10,6 +10,7 @@ test("the build runs from a subfolder of a plain static server", async ({ page }
     await page.goto(`${server.url}/dist/`);
     await app.start();
     await app.submit("0.07");
+    await expect.poll(() => app.stored("mistakes")).toHaveLength(1);
     await page.reload();
     await app.tab("Mistakes");
     await expect(page).toHaveURL(`${server.url}/dist/mistakes`);
@@ -19,6 +20,32 @@ test("the build runs from a subfolder of a plain static server", async ({ page }
   } finally {
     server.close();
   }
+});
+
+test("the build runs on plain http, as from a home network's address", async ({
+  page,
+  baseURL,
+}) => {
+  // The name never reaches a network: every request is answered from the local server.
+  const origin = "http://home.test";
+  await page.route(`${origin}/**`, async (route) => {
+    const url = route.request().url().replace(origin, baseURL);
+    await route.fulfill({ response: await route.fetch({ url }) });
+  });
+  const errors = [];
+  page.on("pageerror", (error) => errors.push(error.message));
+  const app = drive(page);
+  await page.goto(origin);
+  expect(await page.evaluate(() => [isSecureContext, "locks" in navigator])).toEqual([
+    false,
+    false,
+  ]);
+  await app.start();
+  await app.submit("0.07");
+  await page.locator("link[rel=manifest]").waitFor({ state: "attached" });
+  await page.goto(`${origin}/mistakes`);
+  await expect(app.id("mistake")).toHaveCount(1);
+  expect(errors).toEqual([]);
 });
 
 test.describe("an unknown address", () => {

@@ -1,0 +1,29 @@
+/** Its source is copied into every page of the web build, so it can use nothing outside itself. */
+exports.startPage = (route, bundle) => {
+  // The folder is the page's own address less its route.
+  const end = location.pathname.search(
+    route ? `${route}(/|/index.html|.html)?$` : "/(index.html)?$",
+  );
+  const folder = location.pathname.slice(0, Math.max(end, 0));
+  const addToHead = (tag, fields) =>
+    document.head.append(Object.assign(document.createElement(tag), fields));
+
+  function install() {
+    addToHead("link", { rel: "manifest", href: `${folder}/manifest.json` });
+    addToHead("link", { rel: "apple-touch-icon", href: `${folder}/icon-192.png` });
+    // A page on plain http has neither of these.
+    navigator.serviceWorker?.register(`${folder}/sw.js`);
+    // Firefox would put the question to the pupil. Other browsers decide by themselves.
+    if (!navigator.userAgent.includes("Firefox")) navigator.storage?.persist?.();
+  }
+
+  window.appFolder = folder;
+  addToHead("script", {
+    src: folder + bundle,
+    fetchPriority: "high",
+    // The wait leaves the network and the processor to the first screen.
+    onload: () => setTimeout(install, 1000),
+  });
+  // The front page goes straight to Practice, and saves the render that app/index.js would take.
+  if (end >= 0) history.replaceState(null, "", folder + (route || "/practice") + location.search);
+};
