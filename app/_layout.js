@@ -4,10 +4,10 @@ import { Frame } from "@/components/shell/Frame";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
 import { StorageBanners } from "@/components/shell/StorageBanners";
 import { backToPractice } from "@/services/navigation.service";
-import { useLaunchedStore } from "@/hooks/useLaunchedStore";
 import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
 import "@/services/browserBack.service";
+import { appStore } from "@/store/appStore";
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -25,7 +25,7 @@ function RenderError({ retry }) {
   );
 }
 
-/** The last resort, for an error in a layout. Trying again starts the app afresh. */
+/** The last resort, for an error in a layout. Trying again draws every screen afresh. */
 export function ErrorBoundary({ retry }) {
   return (
     <Frame>
@@ -63,9 +63,8 @@ function Screens() {
 }
 
 export default function RootLayout() {
-  const store = useLaunchedStore();
   return (
-    <Provider store={store}>
+    <Provider store={appStore()}>
       <Frame>
         <Screens />
       </Frame>

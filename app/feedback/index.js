@@ -15,6 +15,7 @@ import { useFeedbackForm } from "@/hooks/useFeedbackForm";
 import { openShareSheet } from "@/services/share.service";
 import { deleteFeedback } from "@/store/recordActions";
 import { selectFeedbackRows } from "@/store/selectors";
+import { selectIsSavingOff } from "@/store/slices/storageSlice";
 import { layout } from "@/theme";
 
 const SAVED_MESSAGE = "Saved on this device. Use Share to pass it on.";
@@ -29,7 +30,8 @@ export default function FeedbackScreen() {
   const form = useFeedbackForm();
   const rows = useSelector(selectFeedbackRows);
   const remove = useConfirmedAction(deleteFeedback, DELETE_DIALOG);
-  const wasJustSaved = rows.length > 0 && rows[0].entry.id === form.savedId;
+  const isSavingOff = useSelector(selectIsSavingOff);
+  const wasJustSaved = !isSavingOff && rows.length > 0 && rows[0].entry.id === form.savedId;
 
   return (
     <Screen>

@@ -21,6 +21,7 @@ async function openEditor(app) {
 test("1. fresh install, airplane mode", async ({ app, page, context }) => {
   await app.open();
   await page.waitForFunction(() => [...document.fonts].some(({ status }) => status === "loaded"));
+  await page.waitForFunction(() => navigator.serviceWorker.controller);
   await context.setOffline(true);
   await expect(page).toHaveURL("/practice");
   for (const type of ["Find scale", "Find map distance", "Find real distance"]) {

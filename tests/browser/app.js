@@ -83,7 +83,7 @@ const test = base.extend({
   expectedErrors: [null, { option: true }],
   app: async ({ page, context, baseURL, expectedErrors }, run) => {
     const faults = [];
-    context.on("weberror", (error) => faults.push(error.error().message));
+    context.on("weberror", (error) => faults.push(error.error().stack));
     context.on("console", (message) => {
       if (["error", "warning"].includes(message.type())) faults.push(message.text());
     });

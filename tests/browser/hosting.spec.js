@@ -46,6 +46,7 @@ test("the build runs on plain http, as from a home network's address", async ({
   await page.goto(`${origin}/mistakes`);
   await expect(app.id("mistake")).toHaveCount(1);
   expect(errors).toEqual([]);
+  await page.unrouteAll({ behavior: "ignoreErrors" });
 });
 
 test.describe("an unknown address", () => {

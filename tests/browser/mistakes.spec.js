@@ -78,7 +78,8 @@ test("filters combine, and Practise filtered takes the whole set", async ({ app 
 
 test("1,000 mistakes are counted on the tab but not all drawn", async ({ app, page }) => {
   await app.open("/mistakes", history({ answers: 2000, mistakes: 1000 }));
-  await expect(page.getByRole("tab", { name: "Mistakes 750 open" })).toContainText("99+");
+  await expect(page.getByRole("tab", { name: "Mistakes" })).toContainText("99+");
+  await expect(app.text("750 mistakes")).toBeVisible();
   const seen = new Set();
   await app.id("mistake").first().hover();
   await expect(async () => {

@@ -68,7 +68,10 @@ test.each([
   await goBack();
   await answerAlert("Discard");
   storage.writesLeft = Infinity;
-  await tap("Try again");
+  await tap("Edit");
+  expect(screen.getByTestId("real-input").props.value).toBe("1.5");
+  await goBack();
+  if (screen.queryByText("Try again")) await tap("Try again");
   expect(stored("customQuestions")).toEqual([OWN]);
 });
 

@@ -1,6 +1,7 @@
 import { router } from "expo-router";
 import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
 import { Alert, AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from "react-native";
+import { appStore } from "@/store/appStore";
 import { memoryStorage } from "../support/memoryStorage";
 import { answerOf, bank, spaced, storedList, toStored, withPrompt } from "../support/records";
 
@@ -12,6 +13,7 @@ export async function relaunch(initialUrl = "/") {
 }
 
 async function mount(initialUrl) {
+  appStore.clearCache();
   renderRouter("./app", { initialUrl });
   await wait();
   await wait();

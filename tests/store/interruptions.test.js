@@ -1,5 +1,5 @@
 import * as fc from "fast-check";
-import { startRedo } from "@/store/drillActions";
+import { startRedo } from "@/store/startActions";
 import { removeMistake } from "@/store/recordActions";
 import { writeUnsaved } from "@/store/saving";
 import { memoryStorage } from "../support/memoryStorage";

@@ -1,5 +1,5 @@
 import { parsePage } from "@/domain/records/parse";
-import { startPractice, startRedo } from "@/store/drillActions";
+import { startPractice, startRedo } from "@/store/startActions";
 import { saveFeedback } from "@/store/recordActions";
 import { launch, writeUnsaved } from "@/store/saving";
 import {
@@ -43,7 +43,7 @@ test("data stored by format v1 loads whole", async () => {
   }
   expect(app.select(selectMistakeRows)).toHaveLength(app.list("mistakes").length);
   expect(app.list("attempts")).toHaveLength(112);
-  expect(app.select(selectTally).mixed).toEqual({ answered: 12, correct: 9 });
+  expect(app.select(selectTally).mixed).toEqual({ answered: 12, correct: 9, helped: 0 });
   expect(app.select(selectSessionHistory).completedCount).toBe(4);
   expect(app.select(selectLastLength)).toBe(5);
   expect(storage.dump()).toEqual(releasedV1);
@@ -183,7 +183,11 @@ test("20,000 answers survive Android's read limit, and each writes little", asyn
   expect(largestValue).toBeLessThanOrEqual(512 * KB);
 
   const reopened = await launchApp(storage);
-  expect(reopened.select(selectTally).mixed).toEqual({ answered: 20000, correct: 19600 });
+  expect(reopened.select(selectTally).mixed).toEqual({
+    answered: 20000,
+    correct: 19600,
+    helped: 0,
+  });
   expect(reopened.select(selectSessionHistory).completedCount).toBe(1000);
 
   storage.values.set("one list", JSON.stringify(reopened.list("attempts")));

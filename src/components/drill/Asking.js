@@ -1,13 +1,25 @@
+import { View } from "react-native";
 import { TYPE_NAMES } from "@/domain/questionTypes";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
 import { Button } from "../Button";
 import { ButtonRow } from "../ButtonRow";
 import { Card } from "../Card";
+import { useArrival } from "../focus/pane";
 import { Guide, LastSum } from "../help/Guide";
 import { NumberField } from "../NumberField";
 import { Prompt } from "../Prompt";
 import { Body, Footer } from "../Screen";
+
+/** On a map the field does not take the focus, so the top of the question does. */
+function TypeBadge({ question }) {
+  const [, start] = useArrival(Boolean(question.picture));
+  return (
+    <View {...start}>
+      <Badge>{TYPE_NAMES[question.type]}</Badge>
+    </View>
+  );
+}
 
 /** answer comes from useNumberField, and guide from useGuide. It is null until help is asked for. */
 export function Asking({ question, notice, answer, guide, onHelp, onSubmit }) {
@@ -32,7 +44,7 @@ export function Asking({ question, notice, answer, guide, onHelp, onSubmit }) {
           </AppText>
         )}
         <Card>
-          <Badge>{TYPE_NAMES[question.type]}</Badge>
+          <TypeBadge question={question} />
           <Prompt testID="question" question={question} variant={guide ? "strong" : "question"} />
           {/* The keyboard would hide a map. */}
           {!guide && field({ autoFocus: !question.picture })}

@@ -14,11 +14,12 @@ const ROLES = Platform.select({
 
 function Tab({ title, icon, count, isSelected, onPress }) {
   const tone = isSelected ? "primary" : "neutral";
+  const counted = count > MOST_COUNTED ? `${MOST_COUNTED}+` : count;
   return (
     <Touchable
       role={ROLES.tab}
       aria-selected={isSelected}
-      aria-label={count ? `${title} ${count} open` : title}
+      aria-label={count ? `${title} ${counted} open` : title}
       onPress={onPress}
       style={styles.tab}
     >
@@ -30,7 +31,7 @@ function Tab({ title, icon, count, isSelected, onPress }) {
       </AppText>
       {count > 0 && (
         <AppText variant="badge" aria-hidden testID="tab-count" style={styles.count}>
-          {count > MOST_COUNTED ? `${MOST_COUNTED}+` : count}
+          {counted}
         </AppText>
       )}
     </Touchable>

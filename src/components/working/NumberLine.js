@@ -14,7 +14,7 @@ function Side({ side, marks, times }) {
       {mark[side]}
     </AppText>
   );
-  // The labels share a row, so one gives way to the other and they never overlap.
+  // The labels share a row, which wraps, so they never overlap.
   return (
     <View style={styles.side}>
       <View style={[styles.indent, near && { maxWidth: percent(near.position) }]} />
@@ -73,7 +73,7 @@ export function NumberLine({ solution, ...hidden }) {
 
 const styles = StyleSheet.create({
   picture: { gap: 0, paddingVertical: space.sm },
-  side: { flexDirection: "row", alignItems: "center" },
+  side: { ...layout.wrap, justifyContent: "flex-end", gap: 0 },
   indent: { flexGrow: 1000 },
   arrow: {
     flexDirection: "row",
