@@ -1,5 +1,5 @@
 /** Its source is copied into every page of the web build, so it can use nothing outside itself. */
-exports.startPage = (route, bundle) => {
+exports.startPage = (route, parts) => {
   // The folder is the page's own address less its route.
   const end = location.pathname.search(
     route ? `${route}(/|/index.html|.html)?$` : "/(index.html)?$",
@@ -18,12 +18,11 @@ exports.startPage = (route, bundle) => {
   }
 
   window.appFolder = folder;
-  addToHead("script", {
-    src: folder + bundle,
-    fetchPriority: "high",
-    // The wait leaves the network and the processor to the first screen.
-    onload: () => setTimeout(install, 1000),
-  });
+  for (const part of parts) {
+    addToHead("script", { src: folder + part, async: false, fetchPriority: "high" });
+  }
+  // The wait leaves the network and the processor to the first screen.
+  addEventListener("load", () => setTimeout(install, 1000));
   // The front page goes straight to Practice, and saves the render that app/index.js would take.
   if (end >= 0) history.replaceState(null, "", folder + (route || "/practice") + location.search);
 };

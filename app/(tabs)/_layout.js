@@ -1,20 +1,21 @@
-import { useIsFocused } from "expo-router";
-import { Tabs } from "expo-router/js-tabs";
+import { Navigator, TabRouter } from "expo-router";
+import { useState } from "react";
 import { useSelector } from "react-redux";
 import { BottomTabs } from "@/components/shell/BottomTabs";
-import { TabScene } from "@/components/shell/TabScene";
+import { TabScene, TabScenes } from "@/components/shell/TabScenes";
 import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
 import { selectOpenMistakeCount } from "@/store/selectors";
 
-const SCREEN_OPTIONS = { headerShown: false };
+// Android's Back leads to Practice.
+const ROUTER_OPTIONS = { backBehavior: "initialRoute" };
 
-function MainTabBar({ state, navigation }) {
+function MainTabBar({ selected, onSelect }) {
   const openMistakes = useSelector(selectOpenMistakeCount);
   if (useIsKeyboardOpen()) return null;
   return (
     <BottomTabs
-      selected={state.routes[state.index].name}
-      onSelect={navigation.navigate}
+      selected={selected}
+      onSelect={onSelect}
       tabs={[
         { name: "convert", title: "Convert", icon: "calculator" },
         { name: "practice", title: "Practice", icon: "school" },
@@ -26,19 +27,34 @@ function MainTabBar({ state, navigation }) {
   );
 }
 
-function Scene({ children }) {
-  return <TabScene isShown={useIsFocused()}>{children}</TabScene>;
+/** A tab is drawn at its first visit, and then kept. */
+function VisitedTabs() {
+  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
+  const selected = state.routes[state.index].name;
+  const [visited, setVisited] = useState([selected]);
+  if (!visited.includes(selected)) setVisited([...visited, selected]);
+
+  return (
+    <NavigationContent>
+      <TabScenes>
+        {state.routes
+          .filter(({ name }) => visited.includes(name))
+          .map(({ key, name }) => (
+            <TabScene key={key} isShown={name === selected}>
+              {descriptors[key].render()}
+            </TabScene>
+          ))}
+      </TabScenes>
+      <MainTabBar selected={selected} onSelect={navigation.navigate} />
+    </NavigationContent>
+  );
 }
 
+// The router's ready-made Tabs draws a frame, a header and an animation that this app has no use for.
 export default function TabsLayout() {
   return (
-    <Tabs
-      screenOptions={SCREEN_OPTIONS}
-      screenLayout={({ children }) => <Scene>{children}</Scene>}
-      tabBar={(props) => <MainTabBar {...props} />}
-    >
-      {/* The first route is where Android Back leads. */}
-      <Tabs.Screen name="practice" />
-    </Tabs>
+    <Navigator router={TabRouter} initialRouteName="practice" routerOptions={ROUTER_OPTIONS}>
+      <VisitedTabs />
+    </Navigator>
   );
 }

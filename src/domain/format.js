@@ -1,4 +1,4 @@
-import { formatDate } from "date-fns/format";
+import { lightFormat } from "date-fns/lightFormat";
 import { Decimal, decimalPlaces, runsOn } from "./decimal";
 import { ladderBetween, unitFactor } from "./units";
 
@@ -47,6 +47,11 @@ export function formatTimeTaken(ms) {
   return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
 
-export const formatDay = (isoTime) => formatDate(isoTime, "d MMM yyyy");
+// date-fns names months only in its full formatter, which brings a locale and 40 modules.
+const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
 
-export const formatDayAndTime = (isoTime) => formatDate(isoTime, "d MMM yyyy, HH:mm");
+export const formatDay = (isoTime) =>
+  lightFormat(isoTime, `d '${MONTHS[new Date(isoTime).getMonth()]}' yyyy`);
+
+export const formatDayAndTime = (isoTime) =>
+  `${formatDay(isoTime)}, ${lightFormat(isoTime, "HH:mm")}`;

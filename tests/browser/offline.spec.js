@@ -36,7 +36,7 @@ async function install(site) {
 function publishNewRelease(folder) {
   for (const name of fs.readdirSync(folder, { recursive: true })) {
     const file = path.join(folder, name);
-    if (/entry-\w+\.js$/.test(name)) fs.renameSync(file, file.replace("entry-", "entry-new"));
+    if (/entry-[\w-]+\.js$/.test(name)) fs.renameSync(file, file.replace("entry-", "entry-new"));
     if (!/(\.html|^sw\.js)$/.test(name)) continue;
     const text = fs
       .readFileSync(file, "utf8")
