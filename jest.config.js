@@ -8,6 +8,13 @@ const phone = (platform) => ({
   preset: `jest-expo/${platform}`,
   testMatch: ["<rootDir>/tests/native/*.test.js"],
   setupFilesAfterEnv: ["<rootDir>/tests/native/setup.js"],
+  // The screens are tested as they ship, through the React Compiler.
+  transform: {
+    "\\.[jt]sx?$": [
+      "babel-jest",
+      { caller: { name: "metro", bundler: "jest", platform, supportsReactCompiler: true } },
+    ],
+  },
   transformIgnorePatterns: [
     `/node_modules/(?!(${ES_MODULE_PACKAGES}))`,
     "/node_modules/@react-native/babel-preset/",

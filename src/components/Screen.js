@@ -27,16 +27,20 @@ const RowGap = () => <View style={styles.rowGap} />;
 /** shortestRow is a row's least height. With it the first draw fills the screen, and no more. */
 export function ListBody({ shortestRow, ...props }) {
   const [pane, scrollerProps] = usePane();
-  const paneHeight = Dimensions.get("window").height - sizes.bars;
+  const screenful = Math.max(
+    1,
+    Math.ceil((Dimensions.get("window").height - sizes.bars) / shortestRow),
+  );
   return (
     <Pane value={pane}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={RowGap}
-        initialNumToRender={Math.max(1, Math.ceil(paneHeight / shortestRow))}
-        maxToRenderPerBatch={5}
-        windowSize={7}
+        initialNumToRender={screenful}
+        // Small batches, so that drawing ahead of the scroll never holds up a tap.
+        maxToRenderPerBatch={Math.ceil(screenful / 3)}
+        windowSize={5}
         ListHeaderComponentStyle={styles.listHeader}
         {...scrollerProps}
         {...props}

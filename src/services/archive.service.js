@@ -5,7 +5,7 @@ import { loadRecords } from "./loadRecords.service";
 import { damagedKey, JOURNAL_KEY, pageKey, SETTINGS_KEY } from "./storageKeys";
 
 function changedValues(before, after) {
-  const pages = LIST_NAMES.flatMap((list) =>
+  const pages = LIST_NAMES.filter((list) => after[list] !== before[list]).flatMap((list) =>
     after[list].flatMap((page, index) =>
       page === before[list][index] ? [] : [[pageKey(list, index), page]],
     ),

@@ -1,9 +1,9 @@
 import { screen } from "expo-router/testing-library";
-import { Alert } from "react-native";
+import { Alert, Platform } from "react-native";
 import { tones } from "@/theme";
 import { banked } from "../support/questions";
 import { history, mistakeOn, OWN, WITH_MISTAKE } from "../support/records";
-import { answerAlert, heard, openApp, stored, tap, tapAt } from "./phone";
+import { answerAlert, goBack, heard, openApp, stored, tap, tapAt } from "./phone";
 
 test("Remove asks once, however it is tapped, and only its action removes", async () => {
   await openApp("/mistakes", WITH_MISTAKE);
@@ -65,4 +65,14 @@ test("a pool too short for the session is spoken", async () => {
   await openApp();
   await tap("My questions", "radio");
   expect(heard()).toEqual(["No questions of this type yet"]);
+});
+
+test("a covered tab is hidden and keeps its choices, and Android's Back leads to Practice", async () => {
+  await openApp();
+  await tap("20", "radio");
+  await tap("Stats", "tab");
+  await tap("More", "tab");
+  expect(screen.queryByRole("button", { name: "Start" })).toBeNull();
+  await (Platform.OS === "android" ? goBack() : tap("Practice", "tab"));
+  expect(screen.getByRole("radio", { name: "20" })).toBeChecked();
 });

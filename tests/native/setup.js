@@ -6,7 +6,7 @@ jest.mock("@react-native-async-storage/async-storage", () => ({
 }));
 
 // The real component loads its font after it mounts, outside any test's control.
-jest.mock("@expo/vector-icons/Ionicons", () => "Ionicons");
+jest.mock("@expo/vector-icons/Ionicons", () => Object.assign(() => null, { loadFont() {} }));
 
 beforeEach(() => {
   jest.spyOn(console, "warn");

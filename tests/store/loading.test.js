@@ -1,4 +1,5 @@
 import { parsePage } from "@/domain/records/parse";
+import { solveQuestion } from "@/domain/solve";
 import { startPractice, startRedo } from "@/store/startActions";
 import { saveFeedback } from "@/store/recordActions";
 import { launch, writeUnsaved } from "@/store/saving";
@@ -9,6 +10,7 @@ import {
   selectSessionHistory,
   selectTally,
 } from "@/store/selectors";
+import withHelp from "../fixtures/v1-help.json";
 import releasedV1 from "../fixtures/v1.json";
 import { memoryStorage } from "../support/memoryStorage";
 import {
@@ -33,7 +35,7 @@ async function answerOne(app) {
 const keptAside = (storage) =>
   [...storage.values].filter(([key]) => key.includes(":damaged:")).map(([, text]) => text);
 
-// Never edit the fixture: it stands for what users already have.
+// Never edit a fixture: it stands for what users already have.
 test("data stored by format v1 loads whole", async () => {
   const storage = memoryStorage(releasedV1);
   const app = await launchApp(storage);
@@ -47,6 +49,19 @@ test("data stored by format v1 loads whole", async () => {
   expect(app.select(selectSessionHistory).completedCount).toBe(4);
   expect(app.select(selectLastLength)).toBe(5);
   expect(storage.dump()).toEqual(releasedV1);
+});
+
+test("data with help, scales in words and reported questions loads whole", async () => {
+  const storage = memoryStorage(withHelp);
+  const app = await launchApp(storage);
+  for (const list of ["attempts", "sessions", "mistakes", "customQuestions", "feedback"]) {
+    expect(app.list(list)).toEqual(storedList(withHelp, list));
+  }
+  expect(app.select(selectTally).mixed).toEqual({ answered: 8, correct: 4, helped: 2 });
+  expect(app.select(selectMistakeRows)).toHaveLength(4);
+  const answers = app.list("customQuestions").map((question) => solveQuestion(question).shown);
+  expect(answers.map(Number)).toEqual([25.56, 207]);
+  expect(storage.dump()).toEqual(withHelp);
 });
 
 test("a fresh launch writes nothing", async () => {

@@ -63,34 +63,28 @@ export const MistakeCard = memo(function MistakeCard({ mistake, question, onRemo
   const remove = useCallback(() => onRemove(question.id), [onRemove, question.id]);
   return (
     <SwipeToRemove onRemove={remove}>
-      {(isSwiping) => {
-        // A mouse drag ends in a click, which must not press anything.
-        const unlessSwiping = (act) => (value) => isSwiping || act(value);
-        return (
-          <RecordCard
-            testID="mistake"
-            deleteTitle="Remove"
-            onDelete={unlessSwiping(remove)}
-            foot={
-              <Button
-                kind="plain"
-                icon="play-outline"
-                title="Try one like it"
-                onPress={unlessSwiping(() => onTryAlike(question))}
-              />
-            }
-          >
-            <Expander
-              subject="working"
-              isOpen={isOpen}
-              onToggle={unlessSwiping(setIsOpen)}
-              summary={<Summary mistake={mistake} question={question} />}
-            >
-              <Explanation mistake={mistake} question={question} />
-            </Expander>
-          </RecordCard>
-        );
-      }}
+      <RecordCard
+        testID="mistake"
+        deleteTitle="Remove"
+        onDelete={remove}
+        foot={
+          <Button
+            kind="plain"
+            icon="play-outline"
+            title="Try one like it"
+            onPress={() => onTryAlike(question)}
+          />
+        }
+      >
+        <Expander
+          subject="working"
+          isOpen={isOpen}
+          onToggle={setIsOpen}
+          summary={<Summary mistake={mistake} question={question} />}
+        >
+          <Explanation mistake={mistake} question={question} />
+        </Expander>
+      </RecordCard>
     </SwipeToRemove>
   );
 });

@@ -1,5 +1,5 @@
 import { useMemo, useState } from "react";
-import { Animated, PanResponder, StyleSheet, View } from "react-native";
+import { PanResponder, StyleSheet, View } from "react-native";
 import { radius, space, tones } from "@/theme";
 import { Icon } from "../Icon";
 
@@ -9,33 +9,29 @@ const SWIPE_REMOVES_AT = 64;
 const isLeftSwipe = (_, { dx, dy }) => -dx > SWIPE_BEGINS_AT && -dx > 2 * Math.abs(dy);
 
 /**
- * children is called with whether a swipe is under way. onRemove asks first, so the row
- * slides back either way.
+ * onRemove asks first, so the row goes back to its place either way.
  *
  * Not gesture-handler's swipeable: with Reanimated it adds 1 MB and slows every row.
  */
 export function SwipeToRemove({ onRemove, children }) {
-  const [offset] = useState(() => new Animated.Value(0));
-  const [isSwiping, setIsSwiping] = useState(false);
+  // Null unless a swipe is under way.
+  const [offset, setOffset] = useState(null);
+  const { panHandlers } = useMemo(
+    () =>
+      PanResponder.create({
+        onMoveShouldSetPanResponderCapture: isLeftSwipe,
+        onPanResponderTerminationRequest: () => false,
+        onPanResponderMove: (_, { dx }) => setOffset(Math.min(dx, 0)),
+        onPanResponderTerminate: () => setOffset(null),
+        onPanResponderRelease(_, { dx }) {
+          setOffset(null);
+          if (-dx > SWIPE_REMOVES_AT) onRemove();
+        },
+      }),
+    [onRemove],
+  );
 
-  const { panHandlers } = useMemo(() => {
-    const slideBack = () =>
-      Animated.timing(offset, { toValue: 0, duration: 150, useNativeDriver: false }).start(
-        ({ finished }) => finished && setIsSwiping(false),
-      );
-    return PanResponder.create({
-      onMoveShouldSetPanResponderCapture: isLeftSwipe,
-      onPanResponderTerminationRequest: () => false,
-      onPanResponderGrant: () => setIsSwiping(true),
-      onPanResponderMove: (_, { dx }) => offset.setValue(Math.min(dx, 0)),
-      onPanResponderTerminate: slideBack,
-      onPanResponderRelease(_, { dx }) {
-        if (-dx > SWIPE_REMOVES_AT) onRemove();
-        slideBack();
-      },
-    });
-  }, [offset, onRemove]);
-
+  const isSwiping = offset !== null;
   return (
     <View {...panHandlers} style={styles.row}>
       {isSwiping && (
@@ -43,9 +39,11 @@ export function SwipeToRemove({ onRemove, children }) {
           <Icon name="trash-outline" color={tones.wrong.color} />
         </View>
       )}
-      <Animated.View style={{ transform: [{ translateX: offset }] }}>
-        {children(isSwiping)}
-      </Animated.View>
+      <View collapsable={false} style={isSwiping && { transform: [{ translateX: offset }] }}>
+        {children}
+      </View>
+      {/* A mouse drag ends in a click, which must not press anything. */}
+      {isSwiping && <View style={StyleSheet.absoluteFill} />}
     </View>
   );
 }

@@ -84,7 +84,7 @@ const styles = StyleSheet.create({
     gap: space.xxs,
   },
   leftwards: { flexDirection: "row-reverse" },
-  shaft: { flexGrow: 1, minWidth: space.xs, height: 1, backgroundColor: colors.body },
+  shaft: { flexGrow: 1, height: 1, backgroundColor: colors.body },
   head: {
     marginHorizontal: -space.xxs,
     borderWidth: space.xs,

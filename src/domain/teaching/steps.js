@@ -24,7 +24,8 @@ const STEP_TITLES = [
 ];
 
 const say = (text) => ({ text, isEquation: false });
-const equation = (text) => ({ text, isEquation: true });
+// A line may break before an operator, but not between it and its number.
+const equation = (text) => ({ text: text.replace(/([×÷−]) /g, "$1\u00A0"), isEquation: true });
 
 /** A step is a list of parts. A part is some lines, and the piece of work that they write out. */
 const told = (...lines) => ({ lines });
