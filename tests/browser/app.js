@@ -22,6 +22,16 @@ function drive(page) {
     tab: (name) => page.getByRole("tab", { name }).click(),
     row: (name) => page.getByRole("button", { name }).click(),
 
+    /** Scrolls a list until its first row is well out of sight. */
+    async scrollPast(testId) {
+      const { y } = await app.id(testId).first().boundingBox();
+      await page.mouse.move(150, 400);
+      await expect(async () => {
+        await page.mouse.wheel(0, 800);
+        expect((await app.id(testId).first().boundingBox()).y).toBeLessThan(y - 700);
+      }).toPass();
+    },
+
     /** Opens a path with exactly these records, and any raw values, in storage. */
     async open(path = "/", records = {}, raw = {}) {
       await page.goto("/metadata.json");

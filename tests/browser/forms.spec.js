@@ -169,7 +169,7 @@ test("a new question is in view in a list that was scrolled", async ({ app }) =>
     customQuestion({ id: `q${index}` }),
   );
   await app.open("/questions", { customQuestions });
-  await app.id("custom-question").nth(9).scrollIntoViewIfNeeded();
+  await app.scrollPast("custom-question");
   await app.tap("Add question");
   await fillEditor(app, "4", "77");
   await app.tap("Save");
@@ -230,7 +230,7 @@ test("Save on a scrolled, empty form shows its error", async ({ app, page }) => 
   }));
   await app.open("/feedback", { feedback });
   for (let tries = 0; tries < 2; tries += 1) {
-    await app.id("feedback-entry").nth(8).scrollIntoViewIfNeeded();
+    await app.scrollPast("feedback-entry");
     await app.tap("Save");
     await expect(page.getByRole("alert")).toBeInViewport({ ratio: 1 });
   }

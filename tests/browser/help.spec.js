@@ -131,3 +131,17 @@ test("How scale works is a tap from Practice, with an example of each type", asy
   await app.tap("Back");
   await expect(app.button("Start")).toBeVisible();
 });
+
+test("a ruler is in view beside the field that asks for its reading", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await drillOn(app, byId("b-r80"));
+  await app.tap("Help me");
+  await app.id("guide-input").fill("5.5");
+  await expect(app.id("map-picture")).toBeInViewport({ ratio: 1 });
+  await app.tap("Check");
+  await expect(page.getByRole("alert")).toContainText("only the end mark");
+  await app.id("guide-input").fill("4.5");
+  await app.tap("Check");
+  await expect(app.id("guide")).toContainText("5.5 − 1 = 4.5 cm");
+  await expect(app.id("map-picture")).toHaveCount(1);
+});

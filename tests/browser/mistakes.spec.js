@@ -124,7 +124,7 @@ test("two tabs keep each other's records", async ({ app, context }) => {
 
 for (const [how, hide] of [
   ["a filter", (app) => app.choose("Mastered")],
-  ["scrolling", (app) => app.id("mistake").nth(8).scrollIntoViewIfNeeded()],
+  ["scrolling", (app) => app.scrollPast("mistake")],
 ]) {
   test(`a new mistake is in view, whatever ${how} had done`, async ({ app }) => {
     await app.open("/mistakes", history({ answers: 40, mistakes: 40 }));

@@ -45,7 +45,12 @@ export function Asking({ question, notice, answer, guide, onHelp, onSubmit }) {
         )}
         <Card>
           <TypeBadge question={question} />
-          <Prompt testID="question" question={question} variant={guide ? "strong" : "question"} />
+          <Prompt
+            testID="question"
+            question={question}
+            variant={guide ? "strong" : "question"}
+            showsPicture={!guide?.isReading}
+          />
           {/* The keyboard would hide a map. */}
           {!guide && field({ autoFocus: !question.picture })}
         </Card>

@@ -7,6 +7,7 @@ import { Button } from "../Button";
 import { ButtonRow } from "../ButtonRow";
 import { useArrival } from "../focus/pane";
 import { NumberField } from "../NumberField";
+import { QuestionPicture } from "../QuestionPicture";
 import { Diagnosis, spokenDiagnosis } from "../working/Diagnosis";
 import { StepTitle } from "../working/Steps";
 
@@ -20,7 +21,7 @@ function Miss({ miss }) {
 }
 
 export function NumberAsk({ guide }) {
-  const { current, reply, miss, hasReplied, check, fillIn } = guide;
+  const { solution, current, isReading, reply, miss, hasReplied, check, fillIn } = guide;
   const { lead, label } = current.task;
   return (
     <NumberField
@@ -28,6 +29,8 @@ export function NumberAsk({ guide }) {
       above={
         <>
           <StepTitle {...current} />
+          {/* The map comes down to the field while its ruler is being read. */}
+          {isReading && <QuestionPicture question={solution.problem} />}
           {lead && <AppText>{lead}</AppText>}
         </>
       }

@@ -30,7 +30,13 @@ function Tab({ title, icon, count, isSelected, onPress }) {
         {title}
       </AppText>
       {count > 0 && (
-        <AppText variant="badge" aria-hidden testID="tab-count" style={styles.count}>
+        <AppText
+          variant="badge"
+          aria-hidden
+          testID="tab-count"
+          maxFontSizeMultiplier={1.4}
+          style={styles.count}
+        >
           {counted}
         </AppText>
       )}

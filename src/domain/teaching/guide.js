@@ -25,16 +25,17 @@ const NUMBERLESS_MEANING = "A scale says what a length on the map stands for on 
 /** Changing just 1 km has no sum of its own, and its usual fact would give the result away. */
 function conversionTask(written) {
   const { left, operator, result } = written;
+  const why = written.step === STEP.unify ? "The units must match. " : "";
   const equation = `${figureText(left)} = ?\u00A0${result.unit}`;
   if (!(left.value.eq(1) && operator === "×")) {
-    const fact = `${formatUnitFact(left.unit, result.unit)}.`;
+    const fact = `${why}${formatUnitFact(left.unit, result.unit)}.`;
     return { lead: fact, label: equation, sum: `${sumText(written)} = ?` };
   }
   const ladder = ladderBetween(left.unit, result.unit);
   const rungs = ladder.slice(1).map((unit, index) => [ladder[index], unit]);
-  if (rungs.length === 1) return { lead: null, label: equation, sum: equation };
+  if (rungs.length === 1) return { lead: why.trim() || null, label: equation, sum: equation };
   return {
-    lead: `${rungs.map((rung) => formatUnitFact(...rung)).join(", and ")}.`,
+    lead: `${why}${rungs.map((rung) => formatUnitFact(...rung)).join(", and ")}.`,
     label: equation,
     sum: `${rungs.map((rung) => unitFactor(...rung)).join(" × ")} = ?`,
   };
