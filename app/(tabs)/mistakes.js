@@ -83,7 +83,7 @@ export default function MistakesScreen() {
           <EmptyNotice
             icon="book-outline"
             title="No mistakes yet — finish a drill to see them here."
-            hint="Answer a mistake correctly twice in a row to master it."
+            hint="Answer a mistake correctly twice in a row, without help, to master it."
           />
         </Body>
       )}
