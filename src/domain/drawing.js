@@ -1,7 +1,7 @@
 // Which questions a session gets, and in what order.
 import { decimalPlaces } from "./decimal";
 import { storedAnswerOf } from "./questionTypes";
-import { isIdle, piecesOf, valueOf } from "./work/pieces";
+import { valueOf, workedPieces } from "./work/pieces";
 import { planWork } from "./work/plan";
 
 export function shuffled(items, random = Math.random) {
@@ -9,18 +9,21 @@ export function shuffled(items, random = Math.random) {
   return items.map(() => left.splice(Math.floor(random() * left.length), 1)[0]);
 }
 
-/** timesAnswered gives the count for a question's id. Equals come in a random order. */
-function leastAnswered(pool, timesAnswered, random) {
-  return pool
-    .map((question) => ({ question, rank: timesAnswered(question.id) + random() }))
+/** Lowest first. Each rank is worked out once. */
+const rankedBy = (questions, rankOf) =>
+  questions
+    .map((question) => ({ question, rank: rankOf(question) }))
     .sort((a, b) => a.rank - b.rank)
     .map(({ question }) => question);
-}
+
+/** timesAnswered gives the count for a question's id. Equals come in a random order. */
+const leastAnswered = (pool, timesAnswered, random) =>
+  rankedBy(pool, ({ id }) => timesAnswered(id) + random());
 
 /** Each piece of work counts, and so do decimals in the given distance and rounding. */
 export function difficultyOf(question) {
   const { work, known } = planWork(question);
-  const pieceCount = piecesOf(work).filter((part) => !isIdle(part)).length;
+  const pieceCount = workedPieces(work).length;
   const hasDecimals = decimalPlaces(valueOf(known)) > 0;
   const needsRounding = question.answerDecimals !== undefined;
   return 2 * pieceCount + (hasDecimals ? 1 : 0) + (needsRounding ? 3 : 0);
@@ -28,11 +31,7 @@ export function difficultyOf(question) {
 
 /** The least-answered questions of the pool, easier ones first. */
 export function drawQuestions(pool, length, timesAnswered, random = Math.random) {
-  return leastAnswered(pool, timesAnswered, random)
-    .slice(0, length)
-    .map((question) => ({ question, difficulty: difficultyOf(question) }))
-    .sort((a, b) => a.difficulty - b.difficulty)
-    .map(({ question }) => question);
+  return rankedBy(leastAnswered(pool, timesAnswered, random).slice(0, length), difficultyOf);
 }
 
 // What makes two questions alike, and how much it matters. Each outweighs all below it.

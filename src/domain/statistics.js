@@ -20,7 +20,7 @@ const TALLY_KEYS = [...DRILL_TYPES, "mixed"];
 const emptyTally = () =>
   Object.fromEntries(TALLY_KEYS.map((key) => [key, { answered: 0, correct: 0, helped: 0 }]));
 
-/** Answers, those right alone and those right with help, for each type, and for all of them under "mixed". */
+/** Answers, those right alone and those right with help, by type. "mixed" has the totals. */
 export function tallyAttempts(attempts, resetId, statsResetAt) {
   const tally = emptyTally();
   const count = (score, attempt) => {

@@ -1,3 +1,4 @@
+import bank from "@/data/bank.json";
 import { drawAlike } from "@/domain/drawing";
 import { isCorrect } from "@/domain/grading";
 import { mistakeAfter } from "@/domain/mistakes";
@@ -8,7 +9,6 @@ import { newId } from "./newId";
 import { now } from "./now";
 import { commit } from "./saving";
 import {
-  selectBank,
   selectDrill,
   selectMistakes,
   selectQuestionsById,
@@ -24,7 +24,7 @@ import {
 } from "./slices/drillSlice";
 
 export const submitAnswer =
-  ({ questionId, value, isHelped = false, durationMs, sessionMs = durationMs }) =>
+  ({ questionId, value, isHelped = false, durationMs, sessionMs }) =>
   (dispatch, getState) => {
     const state = getState();
     const { session, questions, index, attempts } = selectDrill(state);
@@ -71,10 +71,10 @@ export const moveOnToAlike = () => (dispatch, getState) => {
   if (!isAtVerdict(drill)) return;
   const { session, questions, index } = drill;
   const timesAnswered = selectTimesAnswered(getState());
-  const unused = selectBank().filter(({ id }) => !questions.some((used) => used.id === id));
+  const unused = bank.filter(({ id }) => !questions.some((used) => used.id === id));
   const question =
     drawAlike(questions[index], unused, timesAnswered) ??
-    drawAlike(questions[index], selectBank(), timesAnswered);
+    drawAlike(questions[index], bank, timesAnswered);
   dispatch(questionAdded({ session: lengthened(session), question }));
 };
 

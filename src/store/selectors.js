@@ -16,7 +16,6 @@ export const selectMistakes = flatList("mistakes");
 const selectCustomQuestions = flatList("customQuestions");
 export const selectFeedback = flatList("feedback");
 
-export const selectBank = () => bank;
 export const selectDrill = (state) => state.drill;
 export const selectResetId = (state) => state.records.settings.resetId;
 const selectResetAt = (state) => state.records.settings.statsResetAt;

@@ -1,6 +1,6 @@
 // Each action gives true if a session began. A session is stored with its first answer.
+import bank from "@/data/bank.json";
 import { drawAlike, drawQuestions, shuffled } from "@/domain/drawing";
-import { newestMistakeFirst } from "@/domain/mistakes";
 import { matchesKind } from "@/domain/questionTypes";
 import { changeSettings } from "@/domain/records/edits";
 import { LONGEST_REDO, longRedoNotice, shortPoolNotice } from "@/domain/session";
@@ -8,10 +8,9 @@ import { newId } from "./newId";
 import { now } from "./now";
 import { commit } from "./saving";
 import {
-  selectBank,
   selectDrill,
   selectLastLength,
-  selectMistakes,
+  selectMistakeRows,
   selectQuestions,
   selectQuestionsById,
   selectResetId,
@@ -63,8 +62,7 @@ export const startPractice =
 export const startRedo = (questionIds, typeFilter) => (dispatch, getState) => {
   const state = getState();
   const questions = selectQuestionsById(state);
-  const newestFirst = [...selectMistakes(state)].sort(newestMistakeFirst);
-  const ages = new Map(newestFirst.map(({ questionId }, age) => [questionId, age]));
+  const ages = new Map(selectMistakeRows(state).map(({ question }, age) => [question.id, age]));
   const ids = questionIds
     .filter((id) => questions.has(id))
     .sort((a, b) => (ages.get(b) ?? 0) - (ages.get(a) ?? 0));
@@ -79,6 +77,6 @@ export const startRedo = (questionIds, typeFilter) => (dispatch, getState) => {
 };
 
 export const startAlike = (question) => (dispatch, getState) => {
-  const alike = drawAlike(question, selectBank(), selectTimesAnswered(getState()));
+  const alike = drawAlike(question, bank, selectTimesAnswered(getState()));
   return dispatch(startSession({ mode: "bank", typeFilter: question.type, questions: [alike] }));
 };

@@ -23,7 +23,15 @@ export async function launchApp(storage) {
     async grade(isRight, isHelped) {
       const question = app.question();
       const value = answerOf(question) * (isRight ? 1 : 3);
-      await app.run(submitAnswer({ questionId: question.id, value, isHelped, durationMs: 1000 }));
+      await app.run(
+        submitAnswer({
+          questionId: question.id,
+          value,
+          isHelped,
+          durationMs: 1000,
+          sessionMs: 1000,
+        }),
+      );
     },
     async answer(isRight, isHelped) {
       await app.grade(isRight, isHelped);

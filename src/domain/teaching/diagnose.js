@@ -2,7 +2,7 @@ import { Decimal, decimalPlaces } from "../decimal";
 import { formatNumber } from "../format";
 import { isWithinTolerance } from "../grading";
 import { MAX_DECIMALS } from "../limits";
-import { isIdle, isPiece, piecesOf, valueOf } from "../work/pieces";
+import { isPiece, valueOf, workedPieces } from "../work/pieces";
 import { STEP } from "../work/plan";
 import { adviceFor, factOf, firstMove } from "./advice";
 import { slipsOf } from "./slips";
@@ -85,7 +85,7 @@ function explain(slip, typed, pieces, solution) {
  */
 export function diagnose(solution, value, work = solution.work, slips = slipsOf(solution)) {
   const [typed, exact] = [Decimal(value), valueOf(work)];
-  const pieces = piecesOf(work).filter((part) => !isIdle(part));
+  const pieces = workedPieces(work);
   const steps = pieces.map(({ step }) => step).sort();
   const lastStep = steps[steps.length - 1] ?? null;
   // Only a step with work in it is marked.

@@ -1,13 +1,11 @@
 import { runsOn } from "../decimal";
 import { ROUNDED_DIGITS } from "../format";
-import { isIdle, isPiece, piecesOf, valueOf } from "../work/pieces";
+import { piecesOf, valueOf, workedPieces } from "../work/pieces";
 
 /** A product always ends. Only a quotient, and what is worked from it, may need rounding. */
 const isRounded = (amount) =>
   runsOn(valueOf(amount)) &&
-  piecesOf(amount).some(
-    (part) => part.kind !== "convert" && part.operator === "÷" && !isIdle(part),
-  );
+  workedPieces(amount).some(({ kind, operator }) => kind !== "convert" && operator === "÷");
 
 /** Enough digits that the last figure rounds to the answer: 48 780.49, and not 48 780.5. */
 function digitsNeeded({ exact, places, shown }, rounded) {
@@ -21,16 +19,14 @@ function digitsNeeded({ exact, places, shown }, rounded) {
  * in order, and `last` is the figure that they end in. A figure is { value, unit, isExact }.
  */
 export function writeWork(solution) {
-  const parts = piecesOf(solution.work);
-  const rounded = parts.filter(isRounded);
+  const rounded = piecesOf(solution.work).filter(isRounded);
   const digits = rounded.length > 0 && digitsNeeded(solution, rounded);
   function figureOf(amount) {
-    const isExact = !isPiece(amount) || !rounded.includes(amount);
+    const isExact = !rounded.includes(amount);
     const value = valueOf(amount);
     return { value: isExact ? value : value.prec(digits), unit: amount.unit, isExact };
   }
-  const pieces = parts
-    .filter((part) => !isIdle(part))
+  const pieces = workedPieces(solution.work)
     // A bar is measured before anything is converted.
     .sort((a, b) => (b.kind === "read") - (a.kind === "read"))
     .map((part) => ({

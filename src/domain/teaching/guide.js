@@ -1,5 +1,5 @@
 import { Decimal } from "../decimal";
-import { formatQuantity, formatUnitFact } from "../format";
+import { formatNumber, formatQuantity, formatUnitFact } from "../format";
 import { isWithinTolerance } from "../grading";
 import { ladderBetween, unitFactor } from "../units";
 import { given, isOne, piece } from "../work/pieces";
@@ -54,7 +54,7 @@ function taskOf(written, solution) {
 function choiceOf(solution, sums) {
   const { known, wanted, lot } = namesOf(solution);
   const { kind, operator, right } = sums.find((sum) => sum.kind === "count") ?? sums[0];
-  const by = kind === "compare" ? "the map distance" : figureText({ value: right.value });
+  const by = kind === "compare" ? "the map distance" : formatNumber(right.value);
   const aim =
     kind === "count" && !isOne(solution.to)
       ? `count the ${lot}s of ${lengthText(solution.from)}`

@@ -43,19 +43,18 @@ export function numberLine(solution, { hidesAnswer = false, hidesReading = false
   const factor = type === "findMap" ? valueOf(known).div(baseGround) : ownMap.div(baseMap);
 
   const answer = hidesAnswer ? "?" : formatAnswer(solution);
-  const length = (value, unit) => formatResult(value, unit);
   const measured = (value, isMeasured) =>
     hidesReading && isMeasured ? "?" : formatQuantity(value, mapUnit);
   const base = {
     map: measured(baseMap, type !== "findScale" && picture?.ruler?.along === "bar"),
-    ground: hidesAnswer && type === "findScale" ? "?" : length(baseGround, groundUnit),
+    ground: hidesAnswer && type === "findScale" ? "?" : formatResult(baseGround, groundUnit),
   };
   const own = {
     map:
       type === "findMap"
         ? answer
         : measured(ownMap, type === "findScale" || picture?.ruler?.along === "route"),
-    ground: type === "findReal" ? answer : length(valueOf(known), groundUnit),
+    ground: type === "findReal" ? answer : formatResult(valueOf(known), groundUnit),
   };
   const sentence = ({ map, ground }) => `${map} on the map stands for ${ground} on the ground`;
   if (factor.eq(1)) {

@@ -1,7 +1,17 @@
 // A slip is the work with one thing done wrong: { work, fault, piece }, where piece is the
 // one that was mishandled. advice.js has the words for each fault.
 import { ladderBetween, unitFactor, UNITS } from "../units";
-import { convert, given, isIdle, isPiece, piece, piecesOf, rework, valueOf } from "../work/pieces";
+import {
+  convert,
+  given,
+  isIdle,
+  isPiece,
+  piece,
+  piecesOf,
+  rework,
+  valueOf,
+  workedPieces,
+} from "../work/pieces";
 import { byRatio, compare, STEP } from "../work/plan";
 import { mapUnitOf, namesOf } from "./wording";
 
@@ -100,7 +110,7 @@ function keySlips({ problem, known, from, to, work }) {
     .filter(({ fault, piece }) => piece.kind === "convert" || fault === "wrongOperation")
     .filter(({ piece }) => piece.kind !== "compare")
     .map((slip) => ({ ...slip, isByWayOfRatio: true }));
-  const sums = piecesOf(work).filter((part) => part.step === STEP.compute && !isIdle(part));
+  const sums = workedPieces(work).filter(({ step }) => step === STEP.compute);
   if (sums.length < 2) return byWayOfRatio;
   const swapped = rework(work, (part, original) =>
     sums.includes(original) ? flipped(part) : part,

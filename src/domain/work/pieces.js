@@ -47,6 +47,9 @@ export const piecesOf = (amount) =>
 export const isIdle = ({ kind, left, operator, right }) =>
   kind !== "read" && kind !== "convert" && (isOne(right) || (operator === "×" && isOne(left)));
 
+/** The pieces that a pupil really has to work. */
+export const workedPieces = (amount) => piecesOf(amount).filter((part) => !isIdle(part));
+
 /** The same work, with each piece passed through change. */
 export function rework(amount, change) {
   if (!isPiece(amount)) return amount;
