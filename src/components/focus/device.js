@@ -1,3 +1,4 @@
+import { useEffect, useEffectEvent, useState } from "react";
 import { AccessibilityInfo } from "react-native";
 import { space } from "@/theme";
 
@@ -21,4 +22,20 @@ export function scrollIntoView(view, scroller, prefersEnd) {
       if (by !== 0) pane.scrollTo({ y: pane.scrollTop + by, animated: false });
     }),
   );
+}
+
+/**
+ * Calls `act` for each new, true cue, once the view that takes the returned onLayout is on the
+ * screen. An effect alone is too early: its scroll is cut short and its focus is lost.
+ */
+export function useOnceLaidOut(cue, act) {
+  const [isLaidOut, setIsLaidOut] = useState(false);
+  const onFrame = useEffectEvent(act);
+  useEffect(() => {
+    if (!cue || !isLaidOut) return undefined;
+    // What came with a later cue is mounted by the next frame.
+    const frame = requestAnimationFrame(() => onFrame());
+    return () => cancelAnimationFrame(frame);
+  }, [cue, isLaidOut]);
+  return () => setIsLaidOut(true);
 }

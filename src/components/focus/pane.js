@@ -1,5 +1,5 @@
-import { createContext, use, useEffect, useMemo, useRef } from "react";
-import { moveFocus, scrollIntoView } from "./device";
+import { createContext, use, useEffect, useRef, useState } from "react";
+import { moveFocus, scrollIntoView, useOnceLaidOut } from "./device";
 
 /** The scrolling part of the screen, for whatever inside it has to be seen. */
 export const Pane = createContext(null);
@@ -8,18 +8,15 @@ export const Pane = createContext(null);
 export function usePane() {
   const scroller = useRef(null);
   const onResize = useRef(null);
-  const pane = useMemo(
-    () => ({
-      show: (view, prefersEnd) => scrollIntoView(view, scroller.current, prefersEnd),
-      follow(listener) {
-        onResize.current = listener;
-        return () => {
-          if (onResize.current === listener) onResize.current = null;
-        };
-      },
-    }),
-    [],
-  );
+  const [pane] = useState(() => ({
+    show: (view, prefersEnd) => scrollIntoView(view, scroller.current, prefersEnd),
+    follow(listener) {
+      onResize.current = listener;
+      return () => {
+        if (onResize.current === listener) onResize.current = null;
+      };
+    },
+  }));
   return [pane, { ref: scroller, onLayout: () => onResize.current?.() }];
 }
 
@@ -27,33 +24,31 @@ export function usePane() {
 export function useKeptInView(isKept, prefersEnd) {
   const pane = use(Pane);
   const ref = useRef(null);
-  const show = useMemo(
-    () => () => ref.current && pane.show(ref.current, prefersEnd),
-    [pane, prefersEnd],
-  );
   useEffect(() => {
     if (!isKept) return undefined;
+    const show = () => ref.current && pane.show(ref.current, prefersEnd);
     show();
     return pane.follow(show);
-  }, [isKept, pane, show]);
-  return { ref, collapsable: false, onLayout: isKept ? show : undefined };
+  }, [isKept, pane, prefersEnd]);
+  // A browser watches the size only of a view that had an onLayout from the start.
+  const onLayout = () => isKept && ref.current && pane.show(ref.current, prefersEnd);
+  return { ref, collapsable: false, onLayout };
 }
 
 /**
  * Each time that `cue` takes a new, true value, the pupil is taken to a part of the screen.
- * Gives props for the block to scroll to, and for what in it takes the focus.
+ * Gives props for the block to scroll to, and for what in it takes the focus. Either will do alone.
  */
 export function useArrival(cue) {
   const pane = use(Pane);
   const block = useRef(null);
   const start = useRef(null);
-  useEffect(() => {
-    if (!cue) return;
+  const onLayout = useOnceLaidOut(cue, () => {
     pane.show(block.current ?? start.current);
-    moveFocus(start.current);
-  }, [cue, pane]);
+    if (start.current) moveFocus(start.current);
+  });
   return [
-    { ref: block, collapsable: false },
-    { ref: start, accessible: true, tabIndex: -1 },
+    { ref: block, onLayout, collapsable: false },
+    { ref: start, onLayout, accessible: true, tabIndex: -1 },
   ];
 }
