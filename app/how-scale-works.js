@@ -1,5 +1,6 @@
 import { AppText, Heading } from "@/components/AppText";
 import { Card } from "@/components/Card";
+import { RulerExample } from "@/components/learn/RulerExample";
 import { UnitLadder } from "@/components/learn/UnitLadder";
 import { WorkedExample } from "@/components/learn/WorkedExample";
 import { QuestionPicture } from "@/components/QuestionPicture";
@@ -36,6 +37,15 @@ export default function HowScaleWorksScreen() {
           <AnswerLine label="In words" value={joinUnits("1 cm represents 2 km")} />
           <AppText>As a bar:</AppText>
           <QuestionPicture question={EXAMPLE_BAR} />
+          <AppText>
+            {joinUnits(
+              "Each block of the bar, black or white, is a segment. Here one segment is 1 cm long and stands for 2 km.",
+            )}
+          </AppText>
+        </Card>
+        <Card>
+          <Heading>Reading a ruler</Heading>
+          <RulerExample />
         </Card>
         <Card>
           <Heading>The ladder of units</Heading>

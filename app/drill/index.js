@@ -12,14 +12,22 @@ import { useNumberField } from "@/hooks/useNumberField";
 
 const report = ({ id }) => router.navigate({ pathname: "/feedback", params: { question: id } });
 
-function OpenQuestion({ question, notice, submit }) {
+const explainScale = () => router.navigate("/how-scale-works");
+
+function OpenQuestion({ question, notice, submit, isFirstHelp, onHelp }) {
   const answer = useNumberField({ unit: unitOfAnswer(question), limits: "answer" });
   const [isHelped, setIsHelped] = useState(false);
-  const guide = useGuide(question, isHelped);
+  const guide = useGuide(question, isHelped, answer.withdrawDemand);
+  const submitValue = (value) => submit(value, guide?.helpStep);
 
+  function openHelp() {
+    setIsHelped(true);
+    answer.withdrawDemand();
+    onHelp();
+  }
   function submitIfValid() {
     if (answer.value) {
-      submit(answer.value, isHelped);
+      submitValue(answer.value);
     } else {
       answer.demand();
       answer.focus();
@@ -30,8 +38,8 @@ function OpenQuestion({ question, notice, submit }) {
       question={question}
       notice={notice}
       answer={answer}
-      guide={guide}
-      onHelp={() => setIsHelped(true)}
+      guide={guide && { ...guide, isFirstHelp, explainScale, submit: submitValue }}
+      onHelp={openHelp}
       onSubmit={submitIfValid}
     />
   );
@@ -39,6 +47,7 @@ function OpenQuestion({ question, notice, submit }) {
 
 export default function DrillScreen() {
   const drill = useDrill();
+  const [firstHelped, setFirstHelped] = useState(null);
   if (!drill) return null;
   const { session, question, number, attempt } = drill;
   return (
@@ -60,7 +69,12 @@ export default function DrillScreen() {
           onReport={() => report(question)}
         />
       ) : (
-        <OpenQuestion key={number} {...drill} />
+        <OpenQuestion
+          key={number}
+          {...drill}
+          isFirstHelp={firstHelped === number}
+          onHelp={() => setFirstHelped(firstHelped ?? number)}
+        />
       )}
     </Screen>
   );

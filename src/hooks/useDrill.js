@@ -13,6 +13,8 @@ const QUIT_DIALOG = {
   action: "Quit",
 };
 
+const CHILD_PATHS = ["/feedback", "/how-scale-works"];
+
 const showSummary = () => router.replace("/drill/summary");
 
 /** The drill on screen, or null where the screen was opened with no session under way. */
@@ -31,7 +33,7 @@ export function useDrill() {
 
   useLeaveGuard(Boolean(sessionId), {
     ...(isActive ? { dialog: QUIT_DIALOG } : { instead: showSummary }),
-    childPath: "/feedback",
+    childPaths: CHILD_PATHS,
   });
   useEffect(() => {
     if (!sessionId) backToPractice();
@@ -48,10 +50,10 @@ export function useDrill() {
     attempt: attempts[index],
     number: index + 1,
     notice: index === 0 ? notice : null,
-    submit(value, isHelped) {
+    submit(value, helpStep) {
       const sessionMs = elapsedMs();
       const durationMs = sessionMs - shownAtMs.current;
-      dispatch(submitAnswer({ questionId: question.id, value, isHelped, durationMs, sessionMs }));
+      dispatch(submitAnswer({ questionId: question.id, value, helpStep, durationMs, sessionMs }));
     },
     next() {
       const wasLast = dispatch(moveOn());

@@ -14,6 +14,8 @@ const DISCARD_DIALOG = {
   action: "Discard",
 };
 
+const CHILD_PATHS = ["/feedback/link"];
+
 const newDraft = (category) => ({ id: newId(), category, text: "" });
 
 /** The linked question is the route's `question`, which a drill or the picker sets. */
@@ -31,7 +33,7 @@ export function useFeedbackForm() {
     content: JSON.stringify([draft, question?.id]),
     isChanged: text !== "",
     dialog: DISCARD_DIALOG,
-    childPath: "/feedback/link",
+    childPaths: CHILD_PATHS,
     onSaved() {
       setOutcome({ savedId: draft.id });
       setDraft(newDraft("bug"));

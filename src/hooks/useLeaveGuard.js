@@ -7,9 +7,9 @@ import { confirmThen } from "@/services/confirm.service";
 /**
  * Steps in before the screen is left, whether by a button, by Back or by the iOS swipe.
  * It shows `dialog`, and calls `onLeave` if that is confirmed, or it goes somewhere `instead`.
- * childPath names a screen that opens on top, which a browser's Forward may lead to.
+ * childPaths name the screens that open on top, which a browser's Forward may lead to.
  */
-export function useLeaveGuard(isGuarded, { dialog, onLeave, instead, childPath }) {
+export function useLeaveGuard(isGuarded, { dialog, onLeave, instead, childPaths }) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const path = usePathname();
@@ -33,7 +33,7 @@ export function useLeaveGuard(isGuarded, { dialog, onLeave, instead, childPath }
   const onAttempt = useEffectEvent(attempt);
   useEffect(() => {
     if (!isGuarded || !isFocused) return undefined;
-    const paths = [path, childPath ?? path];
+    const paths = [path, ...(childPaths ?? [])];
     return guardBrowserBack({ paths, attempt: (leave) => onAttempt(leave), onStay: instead });
-  }, [isGuarded, isFocused, path, childPath, instead]);
+  }, [isGuarded, isFocused, path, childPaths, instead]);
 }

@@ -1,4 +1,4 @@
-import { useEffect, useMemo, useRef, useState } from "react";
+import { useEffect, useRef, useState } from "react";
 import { formatForTyping } from "@/domain/format";
 import { readNumber } from "@/domain/typing/readNumber";
 import { deviceDecimalMark } from "@/services/locale.service";
@@ -15,10 +15,7 @@ export function useNumberField({ unit = null, limits, isLive = false, initialVal
   );
   const inputRef = useRef(null);
   const [isFinished, setIsFinished] = useState(false);
-  const reading = useMemo(
-    () => readNumber(text, { unit, limits, getDecimalMark: deviceDecimalMark }),
-    [text, unit, limits],
-  );
+  const reading = readNumber(text, { unit, limits, getDecimalMark: deviceDecimalMark });
 
   const isAwaitingMore = reading.halfTyped && (isLive || reading.status === "ambiguous");
   useEffect(() => {
@@ -46,6 +43,7 @@ export function useNumberField({ unit = null, limits, isLive = false, initialVal
     },
     onBlur: () => isLive && isAwaitingMore && setIsFinished(true),
     demand: () => setIsFinished(true),
+    withdrawDemand: () => setIsFinished(false),
     focus: () => inputRef.current.focus(),
   };
 }

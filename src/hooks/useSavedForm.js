@@ -8,7 +8,7 @@ import { useLeaveGuard } from "./useLeaveGuard";
  * before unsaved typing is left. content is a string of all that was typed: typing on after
  * Save cancels onSaved. Gives a function that dispatches a save from recordActions.
  */
-export function useSavedForm({ content, isChanged, onSaved, dialog, childPath }) {
+export function useSavedForm({ content, isChanged, onSaved, dialog, childPaths }) {
   const dispatch = useDispatch();
   const [submitted, setSubmitted] = useState(null);
   const isAllSaved = useSelector(selectIsAllSaved);
@@ -21,7 +21,7 @@ export function useSavedForm({ content, isChanged, onSaved, dialog, childPath })
   });
   useLeaveGuard(isChanged && !isSubmitted, {
     dialog,
-    childPath,
+    childPaths,
     onLeave: () => undo.current && dispatch(undo.current),
   });
 

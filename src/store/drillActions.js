@@ -23,8 +23,9 @@ import {
   questionAdded,
 } from "./slices/drillSlice";
 
+/** `helpStep` is the step that help had reached, if it was asked for. It is not stored. */
 export const submitAnswer =
-  ({ questionId, value, isHelped = false, durationMs, sessionMs }) =>
+  ({ questionId, value, helpStep, durationMs, sessionMs }) =>
   (dispatch, getState) => {
     const state = getState();
     const { session, questions, index, attempts } = selectDrill(state);
@@ -39,7 +40,7 @@ export const submitAnswer =
       type: question.type,
       answeredValue: value,
       correct,
-      ...(correct && isHelped && { helped: true }),
+      ...(correct && helpStep && { helped: true }),
       answeredAt: now(),
       durationMs: Math.max(0, Math.round(durationMs)),
       resetId: selectResetId(state),
@@ -51,7 +52,7 @@ export const submitAnswer =
     if (mistake && selectQuestionsById(state).has(questionId)) {
       edits.push(putRecord("mistakes", mistake));
     }
-    dispatch(answerGraded({ session: counted, attempt, sessionMs }));
+    dispatch(answerGraded({ session: counted, attempt: { ...attempt, helpStep }, sessionMs }));
     dispatch(commit(edits));
   };
 

@@ -207,7 +207,7 @@ test("a doubtful scale costs no attempt, and a calculator's digits take one tap"
 
   await drillOn(app, byId("b-m1"));
   await app.submit("7500000000");
-  await expect(app.text("Check whether you need × or ÷")).toBeVisible();
+  await expect(app.text("Check the units, and whether you need × or ÷")).toBeVisible();
   await app.submit("3.858333333");
   await app.tap("3.858333 cm");
   await expect(app.id("answer-input")).toHaveValue("3.858333");

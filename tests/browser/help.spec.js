@@ -68,7 +68,7 @@ test("replies are checked at once, and none is an attempt, even after a kill", a
   for (const [typed, said] of [
     ["", "Type a number first"],
     ["1.5 km", "Give this in cm, not in km"],
-    ["1500", "stops at metres"],
+    ["1500", "the right length, in m"],
   ]) {
     await app.id("guide-input").fill(typed);
     await app.tap("Check");
@@ -136,6 +136,7 @@ test("a ruler is in view beside the field that asks for its reading", async ({ a
   await page.setViewportSize({ width: 320, height: 568 });
   await drillOn(app, byId("b-r80"));
   await app.tap("Help me");
+  await expect(app.id("number-line")).toHaveCount(0);
   await app.id("guide-input").fill("5.5");
   await expect(app.id("map-picture")).toBeInViewport({ ratio: 1 });
   await app.tap("Check");
@@ -144,4 +145,67 @@ test("a ruler is in view beside the field that asks for its reading", async ({ a
   await app.tap("Check");
   await expect(app.id("guide")).toContainText("5.5 − 1 = 4.5 cm");
   await expect(app.id("map-picture")).toHaveCount(1);
+});
+
+for (const viewport of [
+  { width: 320, height: 568 },
+  { width: 360, height: 640 },
+]) {
+  test(`at ${viewport.width} px, help opens with something to do in view`, async ({
+    app,
+    page,
+  }) => {
+    await page.setViewportSize(viewport);
+    for (const id of ["b-r80", "b-s86", "b-m88", "b-m77", "b-m64", "b-r1", "b-s29"]) {
+      await drillOn(app, byId(id));
+      await app.tap("Help me");
+      const top = byId(id).picture?.ruler ? "map-picture" : "number-line";
+      await expect(app.id(top), id).toBeInViewport({ ratio: 0.9 });
+      await expect(app.button("Show me"), id).toBeInViewport({ ratio: 1 });
+    }
+  });
+}
+
+test("after a reading, what the scale means comes into view with the next step", async ({
+  app,
+  page,
+}) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await drillOn(app, byId("b-s84"));
+  await app.tap("Help me");
+  await expect(app.id("marked-segment")).toBeInViewport();
+  await app.id("guide-input").fill("2.5");
+  await app.tap("Check");
+  await expect(app.text("A scale of 1:N means")).toBeInViewport({ ratio: 1 });
+  await expect(app.button("Check")).toBeInViewport({ ratio: 1 });
+});
+
+test("a stuck pupil reads How scale works, and comes back to the same step", async ({
+  app,
+  page,
+}) => {
+  await drillOn(app, byId("b-m64"));
+  await app.tap("Help me");
+  await app.tap("Show me");
+  await app.tap("Divide");
+  await app.id("guide-input").fill("3");
+  for (const goBack of [() => app.tap("Back"), () => page.goBack()]) {
+    await app.tap("How scale works");
+    await expect(app.text("is a segment")).toBeVisible();
+    await expect(app.text("Read the ruler at both ends")).toBeVisible();
+    await goBack();
+    await expect(app.text("1600 ÷ 500 = ?")).toBeInViewport();
+    await expect(app.id("guide-input")).toHaveValue("3");
+  }
+  expect(app.dialogs).toEqual([]);
+});
+
+test("the number line keeps its labels apart where its marks are close", async ({ app, page }) => {
+  await page.setViewportSize({ width: 320, height: 568 });
+  await drillOn(app, byId("b-m71"));
+  await app.submit("0.75");
+  const boxOf = (text) => app.id("number-line").getByText(text).first().boundingBox();
+  const [near, times, far] = await Promise.all(["0.75 cm", "× 0.75", /^1\scm/].map(boxOf));
+  expect(far.x - (near.x + near.width)).toBeGreaterThanOrEqual(12);
+  expect(times.y + times.height).toBeLessThanOrEqual(near.y + 1);
 });

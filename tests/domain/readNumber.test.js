@@ -60,6 +60,7 @@ test.each([
 
 const WHOLE_SCALE = { ...SCALE, limits: "wholeScale" };
 const ANSWER = { ...KM, limits: "answer" };
+const SCALE_ANSWER = { ...SCALE, limits: "answer" };
 
 test.each([
   ["5000,000", SCALE, [5000, 5000000]],
@@ -71,6 +72,11 @@ test.each([
   ["1.25000", WHOLE_SCALE, [25000, 125000]],
   ["1 25000", SCALE, [25000]],
   ["2.1250", SCALE, [2.125, 21250]],
+  ["333.333", SCALE_ANSWER, [333.333, 333333]],
+  ["333,333", withComma(SCALE_ANSWER), [333.333, 333333]],
+  ["4,1667", SCALE_ANSWER, [4.1667, 41667]],
+  ["4,1667", withComma(SCALE_ANSWER), [4.1667, 41667]],
+  ["333,33333333", withComma(SCALE_ANSWER), [333.333333]],
   ["2500,000", KM, [2500, 2500000]],
   ["3.858333333", KM, [3.858333]],
   ["3.858333333", withComma(KM), [3.858333]],
@@ -84,6 +90,10 @@ test.each([
 test.each([
   ["0.00002", SCALE, 0.00002],
   ["14285.7", SCALE, 14285.7],
+  ["14285.7", SCALE_ANSWER, 14285.7],
+  ["333,333", SCALE_ANSWER, 333333],
+  ["250.000", SCALE_ANSWER, 250000],
+  ["333.333", WHOLE_SCALE, 333333],
   ["N=50000", SCALE, 50000],
   ["n = 1:50 000", SCALE, 50000],
   ["km 1.5", KM, 1.5],
@@ -94,13 +104,16 @@ test.each([
   expect(readNumber(text, field).value).toBe(value);
 });
 
-test.each(["7500000000", "0.00000014"])("%s as an answer says to check the operation", (text) => {
-  expect(readNumber(text, ANSWER)).toMatchObject({
-    status: "refused",
-    message: expect.stringMatching(/at most .* Check whether you need × or ÷\.$/),
-  });
-  expect(readNumber(text, KM).message).not.toContain("×");
-});
+test.each(["7500000000", "0.00000014", "0.0000666667"])(
+  "%s as an answer says to check the units and the operation",
+  (text) => {
+    expect(readNumber(text, ANSWER)).toMatchObject({
+      status: "refused",
+      message: expect.stringMatching(/at most .* Check the units, and whether you need × or ÷\.$/),
+    });
+    expect(readNumber(text, KM).message).not.toContain("×");
+  },
+);
 
 test.each(
   rows([

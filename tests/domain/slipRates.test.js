@@ -5,6 +5,9 @@ import { answerOf, bank } from "../support/records";
 // What a pupil would type after each slip, with its step. It is worked forwards in floats,
 // apart from the app's own code.
 
+// A slip on the route that the steps do not show is explained with no step.
+const OTHER_ROUTE = "other route";
+
 const CM = { mm: 0.1, cm: 1, m: 100, km: 100000 };
 const UNCHANGED = { mm: 1, cm: 1, m: 1, km: 1 };
 const WRONG_UNITS = [UNCHANGED, { ...CM, km: 1000 }, { ...CM, km: 100 }, { ...CM, mm: 1 }];
@@ -29,13 +32,13 @@ function ratioSlips(question) {
     findReal: [
       [map / n, 2],
       [n / map, 2],
-      [map / perUnit, 2],
+      [map / perUnit, OTHER_ROUTE],
       [perUnit, 4],
     ],
     findMap: [
       [real * n, 2],
       [n / (real * toMapUnit), 2],
-      [real * perUnit, 2],
+      [real * perUnit, OTHER_ROUTE],
       [real * toMapUnit, 4],
     ],
     findScale: [
@@ -50,7 +53,12 @@ function ratioSlips(question) {
   return [
     ...(mapUnit === realUnit ? [] : WRONG_UNITS.map((cm) => [byWayOfCm(question, cm), unitStep])),
     ...(hasSum ? [...method, [type === "findReal" ? map : real, 2]] : []),
-    ...(hasSum ? [10, 0.1].map((factor) => [answerOf(question) * factor, 4]) : []),
+    ...(hasSum
+      ? [10, 0.1].map((factor) => [
+          answerOf(question) * factor,
+          mapUnit === realUnit ? 4 : unitStep,
+        ])
+      : []),
   ];
 }
 
@@ -62,6 +70,7 @@ function keySlips(question) {
   const last = CM[key[`${unknown}Unit`]] / CM[question.answerUnit];
   const length = question[`${known}Value`] * first;
   const answer = answerOf(question);
+  const zeroStep = (first !== 1 && 1) || (last !== 1 && 5) || 4;
   if (length === from || (from === 1 && to === 1)) return [];
   return [
     [question[`${known}Value`], 2],
@@ -74,9 +83,11 @@ function keySlips(question) {
           [(length / from) * last, 4],
         ]
       : []),
-    // By way of 1:N, where the advice is to use the scale as it stands.
-    ...(first === 1 && last === 1 ? WRONG_UNITS.map((cm) => [byWayOfCm(question, cm), 2]) : []),
-    ...[10, 0.1].map((factor) => [answer * factor, 4]),
+    // By way of 1:N.
+    ...(first === 1 && last === 1
+      ? WRONG_UNITS.map((cm) => [byWayOfCm(question, cm), OTHER_ROUTE])
+      : []),
+    ...[10, 0.1].map((factor) => [answer * factor, zeroStep]),
   ];
 }
 
@@ -84,11 +95,14 @@ function simulatedSlips(question) {
   const { type, scaleKey, picture } = question;
   const { along, start } = picture?.ruler ?? {};
   const measured = along === "bar" ? scaleKey.mapValue : question.mapValue;
-  const error = (measured + start) / measured;
+  const misreadings = along ? [measured + start, measured + 0.5, measured - 0.5] : [];
   const growsWithReading = (type === "findReal") === (along === "route") && type !== "findScale";
   return [
     ...(scaleKey && type !== "findScale" ? keySlips : ratioSlips)(question),
-    ...(start ? [[answerOf(question) * (growsWithReading ? error : 1 / error), 1]] : []),
+    ...misreadings.map((cm) => [
+      answerOf(question) * (cm / measured) ** (growsWithReading ? 1 : -1),
+      1,
+    ]),
   ];
 }
 
@@ -111,11 +125,12 @@ const diagnoseAll = (valuesOf) =>
 test("at least 98% of simulated slips get the right step", () => {
   const all = diagnoseAll(simulatedSlips);
   // Where two slips give one number, nothing can tell which was made, so either step is right.
-  const right = all.filter(({ diagnosis, steps }) => steps.includes(diagnosis.step));
-  const own = all.filter(({ diagnosis, ownStep }) => diagnosis.step === ownStep);
+  const stepOf = ({ step, advice }) => step ?? (advice && OTHER_ROUTE);
+  const right = all.filter(({ diagnosis, steps }) => steps.includes(stepOf(diagnosis)));
+  const own = all.filter(({ diagnosis, ownStep }) => stepOf(diagnosis) === ownStep);
   expect(right.length / all.length).toBeGreaterThanOrEqual(0.98);
   expect(`${right.length}, and ${own.length} strictly, of ${all.length}`).toMatchInlineSnapshot(
-    `"2226, and 2181 strictly, of 2235"`,
+    `"2280, and 2243 strictly, of 2291"`,
   );
 });
 
@@ -136,9 +151,9 @@ test("under 1% of random wrong answers are given a cause", () => {
   });
   expect(counts).toMatchInlineSnapshot(`
 [
-  "far: 33 of 6545",
-  "near: 9 of 6553",
-  "whole: 58 of 6598",
+  "far: 36 of 6545",
+  "near: 11 of 6553",
+  "whole: 56 of 6598",
 ]
 `);
 });

@@ -69,12 +69,12 @@ test("the five titles", () => {
 
 test("a ratio", () => {
   expect(workingOf(banked("b-r1"))).toEqual([
-    "1:50000 means that 1 cm on the map is 50000 cm on the ground. The number 50000 is called N.",
+    "1:50000 means that 1 cm on the map is 50000 cm on the ground, which is 0.5 km. Call 50000 N.",
     "The map distance is already in cm: 3 cm.",
     "real distance = map distance × N | The ground is larger than the map, so multiply.",
     "real distance = 3 cm × 50000",
-    "3 cm × 50000 = 150000 cm",
-    "1 km = 1000 m = 100000 cm, so | 150000 ÷ 100000 = 1.5 km",
+    "3 cm × 50000 = 150000 cm | Drop the end zeros, multiply, then move the point four places right.",
+    "1 km = 1000 m = 100000 cm, so | 150000 ÷ 100000 = 1.5 km | Move the point five places left.",
   ]);
 });
 
@@ -147,9 +147,31 @@ describe("the number line", () => {
     [banked("b-r1"), "1 cm, 0.5 km, × 3, 3 cm, 1.5 km"],
     [banked("b-r60"), "2 cm, 5 km, × 3.5, 7 cm, 17.5 km"],
     [banked("b-m53"), "1 cm, 0.2 km, × 13, 13 cm, 2.6 km"],
+    [banked("b-s14"), "1 cm, 300000 cm (3 km), × 5, 5 cm, 15 km"],
+    [exercise(null, "1 cm", "2 km"), "1 cm, 200000 cm (2 km)"],
     [exercise(50000, "0.4 cm", "km"), "1 cm, 0.5 km, × 0.4, 0.4 cm, 0.2 km"],
     [exercise(50000, "1 cm", "km"), "1 cm, 0.5 km"],
   ])("case %#", (question, expected) => expect(pairs(question)).toBe(expected));
+
+  test("the meaning joins a ratio to the picture’s unit", () => {
+    expect(workingOf(banked("b-m45"))[0]).toContain("2000000 cm on the ground, which is 20 km.");
+  });
+
+  test("draws only lengths that the question, the meaning or a step gives", () => {
+    forEveryQuestion((question) => {
+      const { base, own } = numberLine(solveQuestion(question));
+      const printed = plain([question.prompt, ...workingOf(question)].join(" "));
+      // Beside N goes the same length in the ground's unit, which explains itself.
+      const drawn = [base?.map, own.map, own.ground, question.type !== "findScale" && base?.ground];
+      const lengths = drawn
+        .filter(Boolean)
+        .map((label) => plain(label).match(/([\d.]+) ([a-z]+)\)?$/));
+      const isPrinted = ([length, value, unit]) =>
+        printed.includes(length.replace(")", "")) ||
+        (value === "1" && printed.includes(`Each ${unit}`));
+      expect([printed, lengths.filter((length) => !isPrinted(length))]).toEqual([printed, []]);
+    }, 300);
+  });
 
   test("has one factor that holds on both sides, and is drawn to scale", () => {
     forEveryQuestion((question) => {
@@ -159,7 +181,7 @@ describe("the number line", () => {
       if (!base) return;
       const [factor] = numbersIn(times);
       for (const side of ["map", "ground"]) {
-        const [[from], [to]] = [numbersIn(base[side]), numbersIn(own[side])];
+        const [from, to] = [base, own].map((pair) => numbersIn(pair[side]).pop());
         expect(Math.abs((from * factor) / to - 1)).toBeLessThan(0.011);
       }
       expect(Math.abs(own.position / base.position / factor - 1)).toBeLessThan(0.006);

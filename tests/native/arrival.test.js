@@ -17,18 +17,19 @@ test("Help me scrolls and moves the screen reader once its views are laid out, a
   await tap("Help me");
   expect(moves()).toEqual([[], []]);
   await layOut();
-  expect(moves()).toEqual([["guide"], [undefined]]);
+  expect(moves()).toEqual([["guide-start", "guide-task"], ["guide-start"]]);
   await layOut();
   expect(moves()).toEqual([[], []]);
 });
 
-test("a view that is already laid out is gone to at each new cue", async () => {
+test("so does the verdict, and a view that is already laid out is gone to at each new cue", async () => {
   const moves = await startDrill();
   await submit("15");
+  expect(moves()).toEqual([[], []]);
   await layOut();
-  moves();
+  expect(moves()).toEqual([["verdict"], ["verdict"]]);
   for (let looks = 0; looks < 2; looks += 1) {
     await tap(/^Look at step/);
-    expect(moves()).toEqual([["step-4"], ["step-4"]]);
+    expect(moves()).toEqual([["step-5"], ["step-5"]]);
   }
 });

@@ -27,7 +27,7 @@ export async function launchApp(storage) {
         submitAnswer({
           questionId: question.id,
           value,
-          isHelped,
+          helpStep: isHelped ? 1 : undefined,
           durationMs: 1000,
           sessionMs: 1000,
         }),

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { promptOf, TYPE_NAMES } from "@/domain/questionTypes";
 import { reviewAnswer } from "@/domain/teaching/review";
@@ -13,7 +13,7 @@ import { Working } from "../working/Working";
 
 /** A question of the session that was answered wrongly, or with help. */
 export function RetryItem({ question, attempt, isDeleted }) {
-  const review = useMemo(() => reviewAnswer(question, attempt.answeredValue), [question, attempt]);
+  const review = reviewAnswer(question, attempt.answeredValue, attempt.helpStep);
   const [{ isOpen, lookCount }, setWorking] = useState({ isOpen: false, lookCount: 0 });
   return (
     <Card testID="retry-item">

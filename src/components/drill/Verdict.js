@@ -3,6 +3,7 @@ import { radius, space, tones } from "@/theme";
 import { Announced } from "../Announced";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
+import { useArrival } from "../focus/pane";
 import { AnswerReview } from "../working/AnswerReview";
 import { spokenDiagnosis } from "../working/Diagnosis";
 
@@ -15,7 +16,8 @@ function titleOf({ correct, given }, isHelped) {
   return given ? "Correct: close enough" : "Correct";
 }
 
-export function Verdict({ review, isHelped, mistakeNote, onLook, titleRef }) {
+export function Verdict({ review, isHelped, mistakeNote, onLook }) {
+  const [, start] = useArrival(true);
   const { correct, expected, diagnosis } = review;
   const tone = correct ? "correct" : "wrong";
   const title = titleOf(review, isHelped);
@@ -24,7 +26,7 @@ export function Verdict({ review, isHelped, mistakeNote, onLook, titleRef }) {
     <Announced message={spoken.filter(Boolean).join(" ")}>
       <Card style={styles.card}>
         <AppText
-          ref={titleRef}
+          {...start}
           testID="verdict"
           variant="title"
           tone={tone}

@@ -1,13 +1,14 @@
-import { StyleSheet, View } from "react-native";
+import { View } from "react-native";
 import { CHOICES } from "@/domain/teaching/guide";
-import { layout, space } from "@/theme";
+import { sentences } from "@/domain/teaching/wording";
+import { layout } from "@/theme";
 import { Announced } from "../Announced";
 import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { ButtonRow } from "../ButtonRow";
+import { FieldButtons } from "../FieldButtons";
 import { useArrival } from "../focus/pane";
 import { NumberField } from "../NumberField";
-import { QuestionPicture } from "../QuestionPicture";
 import { Diagnosis, spokenDiagnosis } from "../working/Diagnosis";
 import { StepTitle } from "../working/Steps";
 
@@ -15,51 +16,56 @@ function Miss({ miss }) {
   if (!miss) return null;
   return (
     <Announced message={spokenDiagnosis(miss)}>
-      <Diagnosis testID="guide-miss" {...miss} />
+      <Diagnosis testID="guide-miss" tone={miss.isGoodWork ? "correct" : "warning"} {...miss} />
     </Announced>
   );
 }
 
+function Lead({ heading, lead, tip }) {
+  return (
+    <>
+      {heading && <StepTitle {...heading} />}
+      {Boolean(lead) && <AppText>{lead}</AppText>}
+      {tip && <AppText variant="hint">{tip}</AppText>}
+    </>
+  );
+}
+
 export function NumberAsk({ guide }) {
-  const { solution, current, isReading, reply, miss, hasReplied, check, fillIn } = guide;
-  const { lead, label } = current.task;
+  const { current, heading, reply, miss, isOpening, check, fillIn, submit } = guide;
   return (
     <NumberField
       testID="guide-input"
-      above={
-        <>
-          <StepTitle {...current} />
-          {/* The map comes down to the field while its ruler is being read. */}
-          {isReading && <QuestionPicture question={solution.problem} />}
-          {lead && <AppText>{lead}</AppText>}
-        </>
-      }
-      label={label}
+      above={<Lead heading={heading} {...current.task} />}
+      label={current.task.label}
       labelVariant="strong"
       field={reply}
-      // At first the keyboard would hide what the scale means.
-      autoFocus={hasReplied}
+      // At first the keyboard would hide the map, or what the scale means.
+      autoFocus={!isOpening}
       blurOnSubmit={false}
       onSubmitEditing={check}
+      inputAccessoryViewButtonLabel="Check"
     >
-      <View style={styles.afterField}>
-        <Miss miss={miss} />
-        <ButtonRow>
+      <Miss miss={miss} />
+      <FieldButtons>
+        <Button kind="tinted" title="Show me" onPress={fillIn} />
+        {miss?.answer ? (
+          <Button title={`Submit ${miss.answer.text}`} onPress={() => submit(miss.answer.value)} />
+        ) : (
           <Button title="Check" onPress={check} />
-          <Button kind="tinted" title="Show me" onPress={fillIn} />
-        </ButtonRow>
-      </View>
+        )}
+      </FieldButtons>
     </NumberField>
   );
 }
 
 export function ChoiceAsk({ guide }) {
-  const { current, miss, hasReplied, choose, fillIn } = guide;
-  const [block, start] = useArrival(miss ?? hasReplied);
+  const { current, heading, miss, isOpening, choose, fillIn } = guide;
+  const [block, start] = useArrival(miss ?? !isOpening);
   return (
     <View {...block} style={layout.snug}>
       <View {...start} style={layout.tight}>
-        <StepTitle {...current} />
+        <Lead heading={heading} />
         <AppText variant="strong">{current.choice.question}</AppText>
       </View>
       <Miss miss={miss} />
@@ -73,4 +79,15 @@ export function ChoiceAsk({ guide }) {
   );
 }
 
-const styles = StyleSheet.create({ afterField: { ...layout.snug, marginTop: space.xs } });
+/** The usual answer field follows it. */
+export function LastSum({ guide: { heading, ending } }) {
+  const { lead, tip, sum } = ending;
+  return (
+    <Announced isPolite message={sentences("Last sum.", lead, tip, sum)} style={layout.tight}>
+      <Lead heading={heading} {...ending} />
+      <AppText testID="guide-sum" variant="question">
+        {sum}
+      </AppText>
+    </Announced>
+  );
+}

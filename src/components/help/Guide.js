@@ -1,43 +1,37 @@
 import { View } from "react-native";
-import { layout } from "@/theme";
 import { Announced } from "../Announced";
 import { AppText } from "../AppText";
+import { Button } from "../Button";
 import { Card } from "../Card";
 import { useArrival } from "../focus/pane";
+import { MapPicture } from "../map/MapPicture";
 import { NumberLine } from "../working/NumberLine";
-import { Step, StepTitle } from "../working/Steps";
+import { Step } from "../working/Steps";
 import { ChoiceAsk, NumberAsk } from "./Asks";
 
-const PROMISE =
-  "Let’s do it together. An answer with help earns no score, and comes back in Mistakes for you to try alone.";
+const NO_SCORE = "An answer with help earns no score. It comes back in Mistakes, to try alone.";
 
-/** The last sum, which the usual answer field follows. */
-export function LastSum({ number, title, lead, sum }) {
-  return (
-    <Announced isPolite message={`Last sum. ${lead} ${sum}`} style={layout.tight}>
-      {number && <StepTitle number={number} title={title} />}
-      {Boolean(lead) && <AppText>{lead}</AppText>}
-      <AppText testID="guide-sum" variant="question">
-        {sum}
-      </AppText>
-    </Announced>
-  );
-}
-
-/** guide comes from useGuide. Children follow the steps. */
+/** guide comes from useGuide. The children are the answer field, for when the steps are done. */
 export function Guide({ guide, children }) {
-  const { solution, meaning, steps, current, isReading, news } = guide;
-  const [block, start] = useArrival(true);
+  const { solution, meaning, steps, current, replyCount, isReading, news } = guide;
+  // Help opens at its top, or as near to that as leaves something to do in view.
+  const opening = isReading ? "reading" : "meaning";
+  const [, start] = useArrival(opening);
+  const [task] = useArrival(opening);
   const Ask = current?.choice ? ChoiceAsk : NumberAsk;
   return (
-    <Card testID="guide" {...block}>
-      <View {...start} style={layout.stack}>
-        <AppText variant="hint">{PROMISE}</AppText>
-        <AppText>{meaning}</AppText>
+    <Card testID="guide">
+      <View {...start} testID="guide-start">
+        {isReading ? (
+          <MapPicture question={solution.problem} marksSegment />
+        ) : (
+          <AppText>{meaning}</AppText>
+        )}
       </View>
-      <NumberLine solution={solution} hidesAnswer hidesReading={isReading} />
+      {/* The number line would give the reading away. */}
+      {!isReading && <NumberLine solution={solution} hidesAnswer />}
       {steps.map((step) => (
-        <Step key={step.number} accessible {...step} />
+        <Step key={step.number} accessible hidesTips {...step} />
       ))}
       {news && (
         <Announced isPolite message={news.spoken}>
@@ -46,8 +40,16 @@ export function Guide({ guide, children }) {
           </AppText>
         </Announced>
       )}
-      {current && <Ask key={current.index} guide={guide} />}
-      {children}
+      <View {...task} testID="guide-task">
+        {current ? <Ask key={replyCount} guide={guide} /> : children}
+      </View>
+      {guide.isFirstHelp && <AppText variant="hint">{NO_SCORE}</AppText>}
+      <Button
+        kind="plain"
+        icon="bulb-outline"
+        title="How scale works"
+        onPress={guide.explainScale}
+      />
     </Card>
   );
 }

@@ -53,7 +53,7 @@ function SegmentLength({ scaleKey: { mapValue, mapUnit } }) {
   );
 }
 
-function Bar({ scaleKey, rulerStart }) {
+function Bar({ scaleKey, rulerStart, marksSegment }) {
   const hasRuler = rulerStart !== undefined;
   const values = barValues(scaleKey);
   const count = values.length - 1;
@@ -89,6 +89,16 @@ function Bar({ scaleKey, rulerStart }) {
             stroke={mapColors.ink}
           />
         ))}
+        {marksSegment && (
+          <Rect
+            testID="marked-segment"
+            width={segment}
+            height={BAR.height}
+            fill={mapColors.route}
+            stroke={mapColors.route}
+            strokeWidth={2}
+          />
+        )}
         {labels.map(({ text, x }) => (
           <MapText key={text} testID="bar-number" x={x} y={-4} textAnchor="start">
             {text}
@@ -100,8 +110,8 @@ function Bar({ scaleKey, rulerStart }) {
 }
 
 /** The map's scale, unless it is what the question asks for. */
-export function Legend({ question, rulerStart }) {
+export function Legend({ question, ...ruler }) {
   const form = legendForm(question);
-  if (form === "bar") return <Bar scaleKey={question.scaleKey} rulerStart={rulerStart} />;
+  if (form === "bar") return <Bar scaleKey={question.scaleKey} {...ruler} />;
   return form && <WrittenScale text={legendText(question)} />;
 }

@@ -4,20 +4,22 @@ import { AppText } from "../AppText";
 import { Button } from "../Button";
 import { TintedBox } from "../Card";
 
-const GUESS = "It looks like you worked out";
 const NO_CAUSE = "Compare your working with the five steps.";
 
-export const spokenDiagnosis = ({ fact, sum, advice }) =>
-  `${sum ? `${GUESS} ${sum}.` : fact} ${advice ?? NO_CAUSE}`;
+const guessFrom = (premise) =>
+  `It looks like you worked out${premise ? ` that ${premise}, and` : ""}`;
+
+export const spokenDiagnosis = ({ fact, premise, sum, advice }) =>
+  `${sum ? `${guessFrom(premise)} ${sum}.` : fact} ${advice ?? NO_CAUSE}`;
 
 /** The pupil's own sum, or else how far out the number is, and then the advice. */
-export function Diagnosis({ fact, sum, advice, step, onLook, testID }) {
+export function Diagnosis({ fact, premise, sum, advice, step, tone = "warning", onLook, testID }) {
   const hasLink = Boolean(step && onLook);
   return (
-    <TintedBox tone="warning" testID={testID} style={[styles.box, hasLink && styles.linked]}>
+    <TintedBox tone={tone} testID={testID} style={[styles.box, hasLink && styles.linked]}>
       {sum ? (
         <AppText>
-          {`${GUESS}\n`}
+          {`${guessFrom(premise)}\n`}
           <AppText testID="slip-sum" variant="strong" tone="warning">
             {sum}
           </AppText>
@@ -25,7 +27,7 @@ export function Diagnosis({ fact, sum, advice, step, onLook, testID }) {
         </AppText>
       ) : (
         <AppText>
-          <AppText variant="strong" tone="warning">
+          <AppText variant="strong" tone={tone}>
             {fact}
           </AppText>
           {`\n${advice ?? NO_CAUSE}`}

@@ -4,39 +4,56 @@ import { colors, layout, sizes, space, tones } from "@/theme";
 import { AppText } from "../AppText";
 import { TintedBox } from "../Card";
 
+// About how much of a row a side's name takes.
+const CAPTION_SHARE = 0.14;
+
 const percent = (position) => `${position * 100}%`;
 
-/** One side's lengths, and the arrow from the scale's length to the question's. */
-function Side({ side, marks, times }) {
-  const [near, far] = marks.length > 1 ? marks : [null, marks[0]];
-  const label = (mark) => (
-    <AppText variant="label" tone={mark.tone} style={layout.shrink}>
-      {mark[side]}
-    </AppText>
-  );
-  // The labels share a row, which wraps, so they never overlap.
+/** Pushes what follows it towards a position, as far as there is room. */
+const Indent = ({ to }) => <View style={[styles.indent, { maxWidth: percent(Math.max(to, 0)) }]} />;
+
+/** A side's name, and the arrow from the scale's length to the question's. */
+function Caption({ name, marks: [near], times }) {
+  const isLeftwards = near.tone === "primary";
   return (
-    <View style={styles.side}>
-      <View style={[styles.indent, near && { maxWidth: percent(near.position) }]} />
-      {near && label(near)}
-      {near && (
-        <View style={[styles.arrow, near.tone === "primary" && styles.leftwards]}>
+    <View style={styles.row}>
+      <AppText variant="badge">{name}</AppText>
+      <Indent to={times ? near.position - CAPTION_SHARE : 1} />
+      {times && (
+        <View style={[styles.arrow, isLeftwards && styles.leftwards]}>
           <View style={styles.shaft} />
-          <AppText variant="label" style={layout.shrink}>
+          <AppText variant="label" style={[layout.shrink, styles.times]}>
             {times}
           </AppText>
           <View style={styles.shaft} />
-          <View style={[styles.head, near.tone === "primary" && styles.turned]} />
+          <View style={[styles.head, isLeftwards && styles.turned]} />
         </View>
       )}
-      {label(far)}
     </View>
   );
 }
 
-/** hidden is passed on to numberLine. */
-export function NumberLine({ solution, ...hidden }) {
-  const { base, own, times, ticks, description } = numberLine(solution, hidden);
+/** The labels share a row, which wraps, so they never overlap. */
+function Lengths({ side, marks }) {
+  return (
+    <View style={styles.row}>
+      <Indent to={marks[0].position} />
+      {marks.map((mark, index) => (
+        <AppText
+          key={mark.tone}
+          variant="label"
+          tone={mark.tone}
+          style={[layout.shrink, index > 0 && styles.far]}
+        >
+          {mark[side]}
+        </AppText>
+      ))}
+    </View>
+  );
+}
+
+export function NumberLine({ solution, hidesAnswer }) {
+  const { base, own, times, ticks, description } = numberLine(solution, { hidesAnswer });
   const marks = [base && { ...base, tone: "correct" }, { ...own, tone: "primary" }]
     .filter(Boolean)
     .sort((a, b) => a.position - b.position);
@@ -49,8 +66,8 @@ export function NumberLine({ solution, ...hidden }) {
       aria-label={`Number line. ${description}`}
       style={styles.picture}
     >
-      <AppText variant="badge">Map</AppText>
-      <Side side="map" marks={marks} times={times} />
+      <Caption name="Map" marks={marks} times={times} />
+      <Lengths side="map" marks={marks} />
       <View style={styles.lines}>
         <AppText variant="badge" style={styles.zero}>
           0
@@ -65,28 +82,29 @@ export function NumberLine({ solution, ...hidden }) {
           />
         ))}
       </View>
-      <Side side="ground" marks={marks} times={times} />
-      <AppText variant="badge">Ground</AppText>
+      <Lengths side="ground" marks={marks} />
+      <Caption name="Ground" marks={marks} times={times} />
     </TintedBox>
   );
 }
 
 const styles = StyleSheet.create({
   picture: { gap: 0, paddingVertical: space.sm },
-  side: { ...layout.wrap, justifyContent: "flex-end", gap: 0 },
+  row: { ...layout.wrap, justifyContent: "flex-end", gap: 0 },
   indent: { flexGrow: 1000 },
   arrow: {
     flexDirection: "row",
     alignItems: "center",
     flexGrow: 1,
     flexShrink: 1,
-    paddingHorizontal: space.xs,
-    gap: space.xxs,
+    marginLeft: space.xs,
+    marginRight: space.md,
   },
+  times: { paddingHorizontal: space.xs },
+  far: { flexGrow: 1, marginLeft: space.md, textAlign: "right" },
   leftwards: { flexDirection: "row-reverse" },
-  shaft: { flexGrow: 1, height: 1, backgroundColor: colors.body },
+  shaft: { flexGrow: 1, minWidth: space.sm, height: 1, backgroundColor: colors.body },
   head: {
-    marginHorizontal: -space.xxs,
     borderWidth: space.xs,
     borderLeftWidth: space.sm,
     borderRightWidth: 0,

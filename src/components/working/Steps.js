@@ -4,6 +4,8 @@ import { layout, radius, sizes, space, tones } from "@/theme";
 import { AppText } from "../AppText";
 import { useArrival } from "../focus/pane";
 
+const LINE_VARIANTS = { words: "body", equation: "strong", tip: "hint" };
+
 export function StepTitle({ number, title, tone = "primary" }) {
   return (
     <AppText variant="label" tone={tone} style={layout.shrink}>
@@ -12,7 +14,7 @@ export function StepTitle({ number, title, tone = "primary" }) {
   );
 }
 
-export function Step({ number, title, parts, isMarked, children, ...props }) {
+export function Step({ number, title, parts, isMarked, hidesTips, ...props }) {
   return (
     <View {...props} style={[styles.step, isMarked && styles.marked]}>
       {isMarked ? (
@@ -27,12 +29,12 @@ export function Step({ number, title, parts, isMarked, children, ...props }) {
       )}
       {parts
         .flatMap(({ lines }) => lines)
-        .map(({ text, isEquation }, index) => (
-          <AppText key={index} variant={isEquation ? "strong" : "body"}>
+        .filter(({ kind }) => !(hidesTips && kind === "tip"))
+        .map(({ text, kind }, index) => (
+          <AppText key={index} variant={LINE_VARIANTS[kind]}>
             {text}
           </AppText>
         ))}
-      {children}
     </View>
   );
 }

@@ -2,11 +2,12 @@ import { Decimal, decimalPlaces } from "../decimal";
 import { formatNumber } from "../format";
 import { isWithinTolerance } from "../grading";
 import { MAX_DECIMALS } from "../limits";
-import { isPiece, valueOf, workedPieces } from "../work/pieces";
+import { valueOf, workedPieces } from "../work/pieces";
 import { STEP } from "../work/plan";
-import { adviceFor, factOf, firstMove } from "./advice";
-import { slipsOf } from "./slips";
-import { termsOf } from "./slipSum";
+import { adviceFor, directionsFor } from "./advice";
+import { mainRoute, slipsOf } from "./slips";
+import { writeSum } from "./slipSum";
+import { factOf, namesOf, sentences } from "./wording";
 
 const LONGEST_UNROUNDED = 2;
 
@@ -25,89 +26,105 @@ function givesOnceRounded(work, typed) {
   return isCut || (keepsEnough && typed.eq(value.round(places)));
 }
 
-/** Of the slips that give the typed number, an exact one wins, and then the shortest sum. */
-function likeliest(slips, typed, exact) {
-  const shortest = (candidates, gives) =>
-    candidates
+/** Of the slips that give the typed number, an exact one wins, then the shortest sum, then the fewest faults. */
+function likeliestSlip(slips, typed, exact) {
+  const shortest = (gives, sign) =>
+    slips
       .filter(({ work }) => gives(work, typed) && !isWithinTolerance(valueOf(work), exact))
-      .map((slip) => ({ ...slip, terms: termsOf(slip.work) }))
-      .sort((a, b) => a.terms.length - b.terms.length)[0];
-  const worked = slips.filter(({ work }) => isPiece(work));
-  return shortest(slips, givesExactly) ?? shortest(worked, givesOnceRounded);
+      .map((slip) => ({ slip, sign, ...writeSum(slip.work) }))
+      .sort((a, b) => a.length - b.length || a.slip.faults.length - b.slip.faults.length)[0];
+  const found = shortest(givesExactly, "=") ?? shortest(givesOnceRounded, "≈");
+  if (!found) return null;
+
+  const { slip, sign, premise, sum, length } = found;
+  const stepsOf = ({ fault, piece }) => [...(fault.isMethod ? [STEP.formula] : []), piece.step];
+  return {
+    ...(length > 1 && { premise, sum: `${sum} ${sign}\u00A0${formatNumber(typed)}` }),
+    advice: adviceFor(slip),
+    steps: slip.route.aside ? [] : slip.faults.flatMap(stepsOf),
+  };
+}
+
+function copiedNumber(solution, typed, pieces) {
+  const steps = pieces.map(({ step }) => step);
+  const { route, known, map, n, from, to } = solution;
+  const ofScale = route === "key" ? [from, to] : [n];
+  const [, name] =
+    [
+      [known, `the ${namesOf(solution).known}`],
+      [map, "the map distance"],
+      ...ofScale.map((amount) => [amount, "a number from the scale"]),
+    ].find(([amount]) => amount && givesExactly(amount, typed)) ?? [];
+  if (!name) return null;
+  return {
+    advice: `It looks like you copied ${name}. ${directionsFor(mainRoute(solution))}`,
+    steps: steps.includes(STEP.compute) ? [STEP.formula, ...steps] : [...steps].reverse(),
+  };
 }
 
 /** How far the number is out, and the power of ten that it is out by, if any. */
 function measureGap(typed, exact, isScale) {
   const isTooLarge = typed.gt(exact);
   const ratio = isTooLarge ? typed.div(exact) : exact.div(typed);
-  const zeros = ratio.prec(1).e;
-  const power = Decimal(10).pow(zeros);
-  const isPowerOfTen = zeros > 0 && isWithinTolerance(ratio, power);
-
-  const times = isPowerOfTen ? power : ratio.round();
-  const about = times.eq(ratio) ? "" : "about ";
-  const size = isPowerOfTen || !about ? `${about}${formatNumber(times)} times ` : "";
+  const power = Decimal(10).pow(ratio.prec(1).e);
+  const zeros = isWithinTolerance(ratio, power) ? power.e : 0;
+  const size = zeros ? `${power.eq(ratio) ? "" : "about "}${formatNumber(power)} times ` : "";
   // 1:5000 is a larger scale than 1:50000, so a scale is never called large or small.
   const fact = isScale
     ? `The number after 1: should be ${size}${isTooLarge ? "lower" : "higher"}.`
     : `Your answer is ${size}too ${isTooLarge ? "large" : "small"}.`;
-  return { fact, zeros: isPowerOfTen ? zeros : 0, isTooLarge };
+  return { fact, zeros, isTooLarge };
 }
 
-function zeroAdvice({ zeros, isTooLarge }, pieces) {
-  const count = zeros === 1 ? "a zero" : `${zeros} zeros`;
-  const conversion = pieces.find(({ kind }) => kind === "convert");
-  const guess = `You may have ${isTooLarge ? "gained" : "lost"} ${count}, or moved the decimal point.`;
-  return conversion ? `${guess} ${factOf(conversion)}` : guess;
-}
-
-const METHOD_FAULTS = ["wrongOperation", "dividedBackwards", "upsideDown", "swapped", "copied"];
-
-/** A wrong method is in the formula. Anything else is in its own piece's step. */
-const stepOf = ({ fault, piece, isByWayOfRatio }) =>
-  METHOD_FAULTS.includes(fault) || isByWayOfRatio ? STEP.formula : piece.step;
-
-function explain(slip, typed, pieces, solution) {
-  if (slip.fault === "copied") {
-    const guess = `It looks like you copied ${slip.what}.`;
-    return { sum: null, advice: `${guess} ${firstMove(pieces, solution)}`.trim() };
-  }
-  const advice = adviceFor(slip, solution);
-  if (slip.terms.length === 1) return { sum: null, advice: `This may be the slip. ${advice}` };
-  const sign = givesExactly(slip.work, typed) ? "=" : "≈";
-  return { sum: `${slip.terms.join(" ")} ${sign}\u00A0${formatNumber(typed)}`, advice };
-}
-
-/**
- * Explains a wrong result of some work as { fact, sum, advice, step }. All but the fact are
- * null where no known slip gives that result. The work is the whole of the solution's,
- * unless help passes one piece of it with that piece's slips.
- */
-export function diagnose(solution, value, work = solution.work, slips = slipsOf(solution)) {
-  const [typed, exact] = [Decimal(value), valueOf(work)];
-  const pieces = workedPieces(work);
-  const steps = pieces.map(({ step }) => step).sort();
-  const lastStep = steps[steps.length - 1] ?? null;
-  // Only a step with work in it is marked.
-  const orLast = (step) => (steps.includes(STEP.compute) ? step : lastStep);
-  const gap = measureGap(typed, exact, work === solution.work && !solution.unit);
-  const unexplained = { fact: gap.fact, sum: null, advice: null, step: null };
-
-  const slip = likeliest(slips, typed, exact);
-  if (slip) {
-    const step = stepOf(slip);
+/** The last resorts, which have no sum. `open` are the pieces that may be at fault. */
+function lostDigits(typed, exact, { zeros, isTooLarge }, open) {
+  const last = open[open.length - 1];
+  if (zeros > 0) {
+    const count = zeros === 1 ? "a zero" : `${zeros} zeros`;
+    const conversion = open.find(({ kind }) => kind === "convert");
     return {
-      fact: gap.fact,
-      ...explain(slip, typed, pieces, solution),
-      step: step === STEP.formula ? orLast(step) : step,
+      advice: sentences(
+        `You may have ${isTooLarge ? "gained" : "lost"} ${count}, or moved the decimal point.`,
+        conversion && factOf(conversion),
+      ),
+      steps: [(conversion ?? last)?.step],
     };
   }
-  if (gap.zeros > 0) {
-    return { ...unexplained, advice: zeroAdvice(gap, pieces), step: orLast(STEP.compute) };
-  }
-  if (typed.eq(exact.round(decimalPlaces(typed))) || typed.eq(exact.prec(2))) {
-    const advice = "You may have rounded too far. Keep more of the digits.";
-    return { ...unexplained, advice, step: lastStep };
-  }
-  return unexplained;
+  const isRounded = typed.eq(exact.round(decimalPlaces(typed))) || typed.eq(exact.prec(2));
+  const advice = "You may have rounded too far. Keep more of the digits.";
+  return isRounded ? { advice, steps: [last?.step] } : null;
+}
+
+/** The first of the cause's `steps` that help has not checked is the one to mark. */
+const diagnosisOf = ({ fact }, cause, helpStep) => ({
+  fact,
+  premise: cause?.premise ?? null,
+  sum: cause?.sum ?? null,
+  advice: cause?.advice ?? null,
+  step: cause?.steps.find((step) => step >= helpStep) ?? null,
+});
+
+/**
+ * Explains a wrong answer as { fact, premise, sum, advice, step }. All but the fact are null
+ * where nothing known gives that number. Help has checked the steps before `helpStep`.
+ */
+export function diagnose(solution, value, helpStep = STEP.unify) {
+  const { exact, work, unit } = solution;
+  const typed = Decimal(value);
+  const pieces = workedPieces(work).sort((a, b) => a.step - b.step);
+  const gap = measureGap(typed, exact, !unit);
+  const open = pieces.filter(({ step }) => step >= helpStep);
+  const cause =
+    copiedNumber(solution, typed, pieces) ??
+    likeliestSlip(slipsOf(solution), typed, exact) ??
+    lostDigits(typed, exact, gap, open);
+  return diagnosisOf(gap, cause, helpStep);
+}
+
+/** The same for a wrong result of one piece, given that piece's slips. */
+export function diagnosePiece(part, slips, value) {
+  const [typed, exact] = [Decimal(value), valueOf(part)];
+  const gap = measureGap(typed, exact, false);
+  const cause = likeliestSlip(slips, typed, exact) ?? lostDigits(typed, exact, gap, [part]);
+  return diagnosisOf(gap, cause, Infinity);
 }

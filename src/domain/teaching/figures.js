@@ -15,8 +15,8 @@ function digitsNeeded({ exact, places, shown }, rounded) {
 }
 
 /**
- * The work as it is written down. `pieces` are { kind, step, left, operator, right, result },
- * in order, and `last` is the figure that they end in. A figure is { value, unit, isExact }.
+ * The work as it is written down. `pieces` are { piece, kind, step, left, operator, right,
+ * result }, in order, and `last` is the figure that they end in. A figure is { value, unit, isExact }.
  */
 export function writeWork(solution) {
   const rounded = piecesOf(solution.work).filter(isRounded);
@@ -30,6 +30,7 @@ export function writeWork(solution) {
     // A bar is measured before anything is converted.
     .sort((a, b) => (b.kind === "read") - (a.kind === "read"))
     .map((part) => ({
+      piece: part,
       kind: part.kind,
       step: part.step,
       left: figureOf(part.left),

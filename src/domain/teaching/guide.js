@@ -1,11 +1,8 @@
-import { Decimal } from "../decimal";
-import { formatNumber, formatQuantity, formatUnitFact } from "../format";
-import { isWithinTolerance } from "../grading";
+// Help: the five steps as questions, cut short before the answer.
+import { formatNumber, formatUnitFact } from "../format";
 import { ladderBetween, unitFactor } from "../units";
-import { given, isOne, piece } from "../work/pieces";
-import { STEP } from "../work/plan";
-import { diagnose } from "./diagnose";
-import { slipsIn } from "./slips";
+import { isEqual, isOne } from "../work/pieces";
+import { shortWayOf, STEP } from "../work/plan";
 import { workingSteps } from "./steps";
 import {
   figureText,
@@ -15,8 +12,11 @@ import {
   placesText,
   reasonFor,
   resultUnit,
+  segmentText,
+  sentences,
   sumText,
 } from "./wording";
+import { zerosTip } from "./zeros";
 
 export const CHOICES = { "×": "Multiply", "÷": "Divide" };
 
@@ -25,42 +25,52 @@ const NUMBERLESS_MEANING = "A scale says what a length on the map stands for on 
 /** Changing just 1 km has no sum of its own, and its usual fact would give the result away. */
 function conversionTask(written) {
   const { left, operator, result } = written;
-  const why = written.step === STEP.unify ? "The units must match. " : "";
-  const equation = `${figureText(left)} = ?\u00A0${result.unit}`;
+  const label = `${figureText(left)} = ?\u00A0${result.unit}`;
   if (!(left.value.eq(1) && operator === "×")) {
-    const fact = `${why}${formatUnitFact(left.unit, result.unit)}.`;
-    return { lead: fact, label: equation, sum: `${sumText(written)} = ?` };
+    const lead = `${formatUnitFact(left.unit, result.unit)}.`;
+    return { lead, tip: zerosTip(written), label, sum: `${sumText(written)} = ?` };
   }
   const ladder = ladderBetween(left.unit, result.unit);
   const rungs = ladder.slice(1).map((unit, index) => [ladder[index], unit]);
-  if (rungs.length === 1) return { lead: why.trim() || null, label: equation, sum: equation };
+  if (rungs.length === 1) return { label, sum: label };
   return {
-    lead: `${why}${rungs.map((rung) => formatUnitFact(...rung)).join(", and ")}.`,
-    label: equation,
+    lead: `${rungs.map((rung) => formatUnitFact(...rung)).join(", and ")}.`,
+    label,
     sum: `${rungs.map((rung) => unitFactor(...rung)).join(" × ")} = ?`,
   };
 }
 
-/** How a piece is put to the pupil: a lead, the label of its field, and the sum itself. */
-function taskOf(written, solution) {
-  if (written.kind === "convert") return conversionTask(written);
-  const sum = `${sumText(written)} = ?`;
-  if (written.kind !== "read") return { lead: null, label: sum, sum };
-  const what = solution.problem.picture.ruler.along === "bar" ? "one segment" : "the route";
-  const lead = "Read the ruler at both ends, and take the first mark from the second.";
-  return { lead, label: `How long is ${what} on the map?`, sum: null };
+function readingTask(solution) {
+  const { ruler, problem } = solution;
+  const { from, to } = problem.picture;
+  const ends = ruler.isOnBar
+    ? `${segmentText(solution)} Read the ruler at both ends of the red one.`
+    : `Read the ruler at ${from} and at ${to}.`;
+  return {
+    lead: sentences(ends, ruler.start > 0 && "Take the first mark from the second."),
+    label: `How long is ${namesOf(solution).measured} on the ruler?`,
+  };
 }
 
-function choiceOf(solution, sums) {
-  const { known, wanted, lot } = namesOf(solution);
-  const { kind, operator, right } = sums.find((sum) => sum.kind === "count") ?? sums[0];
-  const by = kind === "compare" ? "the map distance" : formatNumber(right.value);
-  const aim =
-    kind === "count" && !isOne(solution.to)
-      ? `count the ${lot}s of ${lengthText(solution.from)}`
-      : `find ${kind === "compare" ? wanted : `the ${wanted}`}`;
+/** How a piece is put to the pupil: a lead, a tip, the label of its field, and the sum itself. */
+function taskOf(written, solution) {
+  if (written.kind === "convert") return conversionTask(written);
+  if (written.kind === "read") return readingTask(solution);
+  const sum = `${sumText(written)} = ?`;
+  return { tip: zerosTip(written), label: sum, sum };
+}
+
+/** Step 2's question, which is about the first sum. */
+function choiceOf(solution, [{ kind, left, operator, right, result }, next]) {
+  const { wanted, lot } = namesOf(solution);
+  const aim = () => {
+    if (next?.kind === "count")
+      return `You will divide by ${formatNumber(next.right.value)} last. First`;
+    if (kind === "compare") return `To find ${wanted}`;
+    return result.unit ? `To find the ${wanted}` : `To count the ${lot}s`;
+  };
   return {
-    question: `To ${aim}, do you multiply or divide the ${known} by ${by}?`,
+    question: `${aim()}, do you multiply or divide ${formatNumber(left.value)} by ${formatNumber(right.value)}?`,
     operator,
     reason: reasonFor(kind, solution),
   };
@@ -76,20 +86,41 @@ function sumlessEnding(solution) {
   return { lead: "No sum is needed. You already have the number.", sum };
 }
 
+function endingOf(last, laterStages, solution) {
+  const { map, unit, places, shown, exact } = solution;
+  const { lead, tip, sum } = last ? taskOf(last.written, solution) : sumlessEnding(solution);
+  const isScaleByConversion = last?.number === STEP.unify && !unit;
+  return {
+    number: last?.number,
+    title: last?.title,
+    lead: sentences(
+      isScaleByConversion &&
+        `N is the real distance in ${map.unit}, as the map distance is ${lengthText(map)}.`,
+      laterStages.some(({ written }) => written) &&
+        "Here the later sums cancel out, so this one gives the answer.",
+      lead,
+      !shown.eq(exact) && `Round to ${placesText(places)}.`,
+    ),
+    tip,
+    sum,
+  };
+}
+
 /**
  * The steps as a list of stages that stops short of the answer. A stage is a part of a step,
  * with a `choice` or a `task` if it must be asked. `ending` is the sum left for the pupil.
  */
 export function planGuide(solution) {
-  const { places, shown, exact } = solution;
   const all = workingSteps(solution).flatMap(({ number, title, parts }) =>
     parts.map((part) => ({ ...part, number, title })),
   );
   const sums = all.map(({ written }) => written).filter((sum) => sum?.step === STEP.compute);
-  const last = all.find(
-    ({ written }) => written?.kind !== "read" && written?.result.value.round(places).eq(shown),
+  // That is the last piece of work, unless an earlier one would give the answer away.
+  const end = all.findIndex(
+    ({ written }) => written && written.kind !== "read" && isEqual(written.piece, solution.work),
   );
-  const before = last ? all.slice(0, all.indexOf(last)) : all.filter(({ number }) => number === 1);
+  const last = all[end];
+  const before = last ? all.slice(0, end) : all.filter(({ number }) => number === STEP.unify);
   const stages = before.map((stage) => ({
     ...stage,
     task: stage.written && {
@@ -99,32 +130,22 @@ export function planGuide(solution) {
     choice: stage.number === STEP.formula && sums.length > 0 ? choiceOf(solution, sums) : null,
   }));
 
-  const { lead, sum } = last ? taskOf(last.written, solution) : sumlessEnding(solution);
-  const isScaleByConversion = last?.number === STEP.unify && !solution.unit && isOne(solution.map);
-  const leads = [
-    isScaleByConversion &&
-      `N is the real distance in ${solution.map.unit}, as the map distance is ${formatQuantity(1, solution.map.unit)}.`,
-    lead,
-    !shown.eq(exact) && `Round to ${placesText(places)}.`,
-  ];
+  const isAnswerInScale = !last && solution.unit && isOne(shortWayOf(solution).factor);
   return {
     solution,
-    meaning: last ? meaningOf(solution) : NUMBERLESS_MEANING,
+    meaning: isAnswerInScale ? NUMBERLESS_MEANING : meaningOf(solution, { hidesAnswer: true }),
     stages,
-    ending: {
-      number: last?.number,
-      title: last?.title,
-      lead: leads.filter(Boolean).join(" "),
-      sum,
-    },
+    ending: endingOf(last, last ? all.slice(end + 1) : [], solution),
   };
 }
 
-/** The guide after so many replies: the steps written so far, and the stage being asked. */
-export function guideAt({ stages }, replyCount) {
-  const asked = stages.filter(({ task, choice }) => task || choice)[replyCount];
-  const index = asked ? stages.indexOf(asked) : stages.length;
-  const done = stages.slice(0, index);
+/**
+ * The guide after so many replies: the steps written so far, and the stage being asked, if any.
+ * `heading` is that of what comes next, unless its step has begun. `helpStep` is its number.
+ */
+export function guideAt({ solution, stages, ending }, replyCount) {
+  const current = stages.filter(({ task, choice }) => task || choice)[replyCount];
+  const done = stages.slice(0, current ? stages.indexOf(current) : stages.length);
   const steps = done
     .filter((stage, place) => stage.number !== done[place - 1]?.number)
     .map(({ number, title }) => ({
@@ -132,25 +153,14 @@ export function guideAt({ stages }, replyCount) {
       title,
       parts: done.filter((stage) => stage.number === number),
     }));
+  const { number, title } = current ?? ending;
   return {
     steps,
-    current: asked && { ...asked, index },
-    isReading: asked?.written?.kind === "read",
+    current,
+    heading: number && !steps.some((step) => step.number === number) ? { number, title } : null,
+    helpStep: number ?? STEP.formula,
+    isReading: current?.written?.kind === "read",
+    // The meaning and the number line come first, or straight after a reading.
+    isOpening: replyCount <= (solution.ruler ? 1 : 0),
   };
-}
-
-/** Null for the right operator. Otherwise a diagnosis. */
-export const checkChoice = ({ choice }, operator) =>
-  operator === choice.operator ? null : { fact: "Not quite.", advice: choice.reason };
-
-/** Null for a right reply to a stage's task. Otherwise a diagnosis, which always has advice. */
-export function checkReply(solution, { written, task }, value) {
-  if (isWithinTolerance(Decimal(value), written.result.value)) return null;
-  const [left, right] = [written.left, written.right].map(({ value, unit }) => given(value, unit));
-  const work = piece({ ...written, left, right, unit: written.result.unit });
-  // The other slips of a sum are about its method, which step 2 has settled.
-  const slips = slipsIn(work).filter(({ fault }) => !["leftOut", "scaleAlone"].includes(fault));
-  const diagnosis = diagnose(solution, value, work, slips);
-  const retry = task.sum ? `Try this sum: ${task.sum}` : "Look again at the marks on the ruler.";
-  return { ...diagnosis, advice: diagnosis.advice ?? retry };
 }

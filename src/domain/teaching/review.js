@@ -9,8 +9,11 @@ export function reviewQuestion(question) {
   return { solution, expected: formatAnswer(solution) };
 }
 
-/** What they say about one answer. It is `given` only where it differs from the right one. */
-export function reviewAnswer(question, answeredValue) {
+/**
+ * What they say about one answer. It is `given` only where it differs from the right one.
+ * `helpStep` is the step that help had reached, if it was asked for.
+ */
+export function reviewAnswer(question, answeredValue, helpStep) {
   const { solution, expected } = reviewQuestion(question);
   const correct = isCorrect(solution, answeredValue);
   return {
@@ -18,6 +21,6 @@ export function reviewAnswer(question, answeredValue) {
     expected,
     correct,
     given: solution.shown.eq(answeredValue) ? null : formatQuantity(answeredValue, solution.unit),
-    diagnosis: correct ? null : diagnose(solution, answeredValue),
+    diagnosis: correct ? null : diagnose(solution, answeredValue, helpStep),
   };
 }

@@ -1,31 +1,32 @@
-import { formatNumber } from "../format";
-import { isOne, isPiece, valueOf } from "../work/pieces";
+import { conversionIn, given, isOne, isPiece, valueOf } from "../work/pieces";
+import { lengthText, numberText } from "./wording";
 
-const isPlainOne = (amount) => !isPiece(amount) && isOne(amount);
+/** A number that is not printed in the question, with the words that say where it comes from. */
+export const stated = (amount, premise) => ({ ...given(valueOf(amount), amount.unit), premise });
 
-/** The work as a pupil would key it into a calculator, without any "÷ 1" or "− 0". */
-function simplified(amount) {
-  if (!isPiece(amount)) return amount;
-  const [left, right] = [simplified(amount.left), simplified(amount.right)];
-  if (amount.operator === "−") return right.dividend.eq(0) ? left : amount;
-  if (isPlainOne(right)) return left;
-  return amount.operator === "×" && isPlainOne(left) ? right : { ...amount, left, right };
-}
+export const statedConversion = (part) =>
+  stated(part, `${lengthText(part.left)} is ${lengthText(part)}`);
 
-function write(amount) {
-  if (!isPiece(amount)) return [formatNumber(valueOf(amount))];
+/** Numbers and operators, from left to right. */
+function chainOf(amount) {
+  if (!isPiece(amount) || amount.kind === "read") return [amount];
   const { left, operator, right } = amount;
-  const bracketed = (part) =>
-    write(part).map(
-      (term, index, { length }) =>
-        (index === 0 ? "(" : "") + term + (index === length - 1 ? ")" : ""),
-    );
-  return [
-    ...(left.operator === "−" ? bracketed(left) : write(left)),
-    operator,
-    ...(isPiece(right) ? bracketed(right) : write(right)),
-  ];
+  if (!isPiece(right) && isOne(right)) return chainOf(left);
+  // A change of unit on the right would need brackets, so it is stated first.
+  const conversion = conversionIn(right);
+  return [...chainOf(left), operator, conversion ? statedConversion(conversion) : right];
 }
 
-/** The numbers and operators of the whole sum, in order. It holds no figure worked on the way. */
-export const termsOf = (work) => write(simplified(work));
+/**
+ * Work as a child would write it, with no brackets and no "÷ 1". `premise` gives any number in
+ * the `sum` that the question does not print.
+ */
+export function writeSum(work) {
+  const chain = chainOf(work);
+  const premises = chain.map(({ premise }) => premise).filter(Boolean);
+  return {
+    premise: premises.join(", ") || null,
+    sum: chain.map((term) => (typeof term === "string" ? term : numberText(term))).join(" "),
+    length: chain.length,
+  };
+}

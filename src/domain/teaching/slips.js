@@ -1,136 +1,79 @@
-// A slip is the work with one thing done wrong: { work, fault, piece }, where piece is the
-// one that was mishandled. advice.js has the words for each fault.
-import { ladderBetween, unitFactor, UNITS } from "../units";
-import {
-  convert,
-  given,
-  isIdle,
-  isPiece,
-  piece,
-  piecesOf,
-  rework,
-  valueOf,
-  workedPieces,
-} from "../work/pieces";
-import { byRatio, compare, STEP } from "../work/plan";
-import { mapUnitOf, namesOf } from "./wording";
+// A slip is some work with things done wrong in it: { route, faults, work }. Its route is the
+// solution, or the solution with another way to the same answer.
+import { decimalPlaces } from "../decimal";
+import { formatQuantity } from "../format";
+import { given, rework, valueOf, workedPieces } from "../work/pieces";
+import { byKey, byRatio, compare, shortWayOf, STEP } from "../work/plan";
+import { CONVERSION_FAULTS, faultsOf, SUM_FAULTS } from "./faults";
+import { stated } from "./slipSum";
+import { lengthText } from "./wording";
 
-const OPPOSITES = { "×": "÷", "÷": "×" };
-
-const flipped = (part) => piece({ ...part, operator: OPPOSITES[part.operator] });
-
-/** Between km and mm a pupil may go by way of cm, and take 1 km as 1000 cm or 100 cm. */
-function wrongKmOnTheWayToMm(part) {
-  if (ladderBetween(part.left.unit, part.unit).length < UNITS.length) return [];
-  return [unitFactor("km", "m"), unitFactor("m", "cm")].map((factor) => ({
-    fault: "wrongFactor",
-    taken: [factor, "cm"],
-    instead: piece({
-      ...part,
-      left: piece({ ...part, right: given(factor) }),
-      right: given(unitFactor("cm", "mm")),
-    }),
-  }));
+function slipOf(route, faults) {
+  const work = rework(route.work, (part, original) => {
+    const found = faults.find(({ piece }) => piece === original);
+    return found ? found.fault.instead(part, found.way) : part;
+  });
+  return { route, faults, work };
 }
 
-function conversionFaults(part) {
-  const [from, to] = [part.left.unit, part.unit];
-  const ladder = ladderBetween(from, to);
-  const withFactor = (...units) => piece({ ...part, right: given(unitFactor(...units)) });
-  return [
-    { fault: "unconverted", instead: part.left },
-    ...ladder.slice(1, -1).flatMap((unit) => [
-      { fault: "stoppedShort", unit, instead: withFactor(from, unit) },
-      from === "mm" && unit === "cm"
-        ? { fault: "mmAsCm", instead: withFactor(unit, to) }
-        : {
-            fault: "wrongFactor",
-            taken: [unitFactor(unit, to), ladder[ladder.length - 1]],
-            instead: withFactor(unit, to),
-          },
-    ]),
-    ...wrongKmOnTheWayToMm(part),
-    { fault: "convertedBackwards", instead: flipped(part) },
-  ];
-}
-
-function sumFaults(part) {
-  const { left, operator, right } = part;
-  return [
-    { fault: "wrongOperation", instead: flipped(part) },
-    {
-      fault: operator === "×" ? "dividedBackwards" : "upsideDown",
-      instead: piece({ ...part, left: right, operator: "÷", right: left }),
-    },
-    { fault: "leftOut", instead: left },
-    ...(operator === "×" ? [{ fault: "scaleAlone", instead: right }] : []),
-  ];
-}
-
-function faultsOf(part) {
-  if (part.kind === "convert") return conversionFaults(part);
-  if (part.kind === "read") return [{ fault: "endMark", instead: part.left }];
-  return isIdle(part) ? [] : sumFaults(part);
-}
-
-const unconverted = (work) => rework(work, (part) => (part.kind === "convert" ? part.left : part));
-
-/** Every slip in a tree of work. Someone with the wrong method may or may not change units. */
-export function slipsIn(work) {
-  return piecesOf(work).flatMap((target) =>
-    faultsOf(target).flatMap(({ instead, ...fault }) => {
-      const wrong = rework(work, (part, original) => (original === target ? instead : part));
-      const slip = { ...fault, piece: target, work: wrong };
-      return target.step === STEP.compute ? [slip, { ...slip, work: unconverted(wrong) }] : [slip];
-    }),
+/** Each fault alone. A pupil may also turn both sums round, and may change no unit at all. */
+export function slipsAlong(route) {
+  const pieces = workedPieces(route.work);
+  const all = pieces.flatMap((part) => faultsOf(part, route));
+  const everywhere = (fault) => all.filter((found) => found.fault === fault);
+  const several = (faults) => (faults.length > 1 ? [faults] : []);
+  // Of two that give one number, the later piece's is likelier, and a misreading least likely.
+  const rank = ({ piece }) => (piece.kind === "read" ? -1 : pieces.indexOf(piece));
+  const alone = [...all].sort((a, b) => rank(b) - rank(a)).map((found) => [found]);
+  const swapped = several(everywhere(SUM_FAULTS.wrongOperation));
+  const unconverted = everywhere(CONVERSION_FAULTS.unconverted);
+  const inSums = [[], ...alone.filter(([{ piece }]) => piece.step === STEP.compute), ...swapped];
+  const alsoUnconverted = inSums.flatMap((faults) => several([...faults, ...unconverted]));
+  return (
+    [...alone, ...swapped, ...(unconverted.length > 0 ? alsoUnconverted : [])]
+      .map((faults) => slipOf(route, faults))
+      // With no work left in it, the number is only a copy.
+      .filter(({ work }) => workedPieces(work).length > 0)
   );
 }
 
-/** The short way with a ratio: first find what 1 cm stands for, in the ground's unit. */
-function shortWaySlips(solution) {
-  const { problem, known, n, work } = solution;
-  const isFromMap = problem.type === "findReal";
-  const groundUnit = isFromMap ? problem.answerUnit : known.unit;
-  const perUnit = convert({ ...n, unit: mapUnitOf(solution) }, groundUnit);
-  const target = piecesOf(work).find(({ step }) => step === STEP.compute);
-  if (!isPiece(perUnit) || isIdle(target)) return [];
+/** A length as a bare number. Its reading off a ruler is the main route's business. */
+const settled = (amount) => given(valueOf(amount), amount.unit);
+
+/** The number line's way, where it has the scale in another unit than the steps do. */
+function shortWay(solution) {
+  const line = shortWayOf(solution);
+  const side = (name, otherName) => {
+    if (line[name] === solution[name]) return settled(line[name]);
+    const same = solution[solution.route === "ratio" ? otherName : name];
+    return stated(line[name], `${lengthText(same)} is ${lengthText(line[name])}`);
+  };
+  if (line.from === solution.from && line.to === solution.to) return [];
+  const key = { from: side("from", "to"), to: side("to", "from"), unified: settled(line.own) };
+  const work = byKey(key, solution.unit);
+  return [{ ...solution, ...key, route: "short", work, aside: "The steps show another way." }];
+}
+
+/** By way of 1:N, for a scale in words or on a bar whose N is whole. */
+function longWay(solution) {
+  const { route, isFromMap, known, from, to, unit } = solution;
+  if (route !== "key") return [];
+  const ratio = isFromMap ? compare(to, from) : compare(from, to);
+  if (decimalPlaces(valueOf(ratio)) > 0) return [];
+  const n = stated(ratio, `the scale is ${formatQuantity(valueOf(ratio))}`);
+  const work = byRatio({ isFromMap, known: settled(known), n }, unit);
+  const one = given(1, known.unit);
   return [
-    {
-      fault: "wrongOperation",
-      piece: target,
-      work: flipped({ ...target, left: known, right: perUnit }),
-    },
-    { fault: "scaleAlone", piece: target, work: perUnit },
+    { ...solution, route: "ratio", n, from: one, work, aside: "The steps show a shorter way." },
   ];
 }
 
-function keySlips({ problem, known, from, to, work }) {
-  const [map, real] = problem.type === "findReal" ? [from, to] : [to, from];
-  const byWayOfRatio = slipsIn(byRatio(problem, known, compare(real, map)))
-    .filter(({ fault, piece }) => piece.kind === "convert" || fault === "wrongOperation")
-    .filter(({ piece }) => piece.kind !== "compare")
-    .map((slip) => ({ ...slip, isByWayOfRatio: true }));
-  const sums = workedPieces(work).filter(({ step }) => step === STEP.compute);
-  if (sums.length < 2) return byWayOfRatio;
-  const swapped = rework(work, (part, original) =>
-    sums.includes(original) ? flipped(part) : part,
-  );
-  return [{ fault: "swapped", piece: sums[0], work: swapped }, ...byWayOfRatio];
+/** The steps' route. A pupil counts first, even where the steps divide last. */
+export const mainRoute = (solution) =>
+  solution.route === "key" ? { ...solution, work: byKey(solution, solution.unit) } : solution;
+
+/** Every known slip. A route that the steps do not show has an `aside` that says so. */
+export function slipsOf(solution) {
+  const others = solution.unit ? [...shortWay(solution), ...longWay(solution)] : [];
+  return [mainRoute(solution), ...others].flatMap(slipsAlong);
 }
-
-function copies(solution) {
-  const { known, map, n, from, to } = solution;
-  const fromScale = [n, from, to].map((work) => [work, "a number from the scale"]);
-  return [[known, `the ${namesOf(solution).known}`], [map, "the map distance"], ...fromScale]
-    .filter(([amount]) => amount)
-    .map(([amount, what]) => ({ fault: "copied", what, work: given(valueOf(amount)) }));
-}
-
-const OTHER_ROUTE = { ratio: shortWaySlips, key: keySlips, compare: () => [] };
-
-/** What each known slip gives for this question, along its own route and the other one. */
-export const slipsOf = (solution) => [
-  ...copies(solution),
-  ...slipsIn(solution.work),
-  ...OTHER_ROUTE[solution.route](solution),
-];

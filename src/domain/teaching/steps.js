@@ -1,7 +1,6 @@
-import { formatNumber, formatQuantity, formatUnitFact } from "../format";
+import { formatQuantity, formatUnitFact } from "../format";
 import { formatAnswer } from "../solve";
-import { changeUnit } from "../units";
-import { isOne, valueOf } from "../work/pieces";
+import { isOne } from "../work/pieces";
 import { STEP } from "../work/plan";
 import { writeWork } from "./figures";
 import {
@@ -14,6 +13,7 @@ import {
   reasonFor,
   sumText,
 } from "./wording";
+import { zerosTip } from "./zeros";
 
 const STEP_TITLES = [
   "Unify the units",
@@ -23,16 +23,21 @@ const STEP_TITLES = [
   "Convert to the answer unit",
 ];
 
-const say = (text) => ({ text, isEquation: false });
+const say = (text) => ({ text, kind: "words" });
 // A line may break before an operator, but not between it and its number.
-const equation = (text) => ({ text: text.replace(/([×÷−]) /g, "$1\u00A0"), isEquation: true });
+const equation = (text) => ({ text: text.replace(/([×÷−]) /g, "$1\u00A0"), kind: "equation" });
 
 /** A step is a list of parts. A part is some lines, and the piece of work that they write out. */
 const told = (...lines) => ({ lines });
 
+function sumLines(written, solution) {
+  const tip = zerosTip(written);
+  return [equation(equationText(written, solution)), ...(tip ? [{ text: tip, kind: "tip" }] : [])];
+}
+
 function readingLines(written, solution) {
   const { left: end, right: start, result } = written;
-  const what = solution.problem.picture.ruler.along === "bar" ? "One segment" : "The route";
+  const what = solution.ruler.isOnBar ? "One segment" : "The route";
   const marks = `${what} runs from ${figureText(start)} to ${figureText(end)} on the ruler`;
   return start.value.eq(0)
     ? [say(`${marks}, so it is ${figureText(result)} long.`)]
@@ -45,32 +50,29 @@ function conversionLines(written, solution) {
   const task = step === STEP.unify ? [say(`Change ${figureText(left)} to ${result.unit}.`)] : [];
   return operator === "×" && left.value.eq(1) && left.isExact
     ? [...task, equation(fact)]
-    : [...task, say(`${fact}, so`), equation(equationText(written, solution))];
+    : [...task, say(`${fact}, so`), ...sumLines(written, solution)];
 }
 
 function partOf(written, solution) {
-  const write = { read: readingLines, convert: conversionLines }[written.kind];
-  return {
-    written,
-    lines: write?.(written, solution) ?? [equation(equationText(written, solution))],
-  };
+  const write = { read: readingLines, convert: conversionLines }[written.kind] ?? sumLines;
+  return { written, lines: write(written, solution) };
 }
 
 function alreadyUnified(solution) {
-  const { route, known, problem } = solution;
+  const { route, isFromMap, known } = solution;
   if (route === "key") return "The units already match the scale’s.";
   if (route === "compare") return `Both distances are already in ${known.unit}.`;
-  return problem.type === "findReal" && known.unit !== "cm"
+  return isFromMap && known.unit !== "cm"
     ? `A ratio works in any unit, so keep ${lengthText(known)} as it is.`
     : `The ${namesOf(solution).known} is already in ${known.unit}: ${lengthText(known)}.`;
 }
 
 /** The formula, with the name of the known distance in it or its number. */
 function formulaOf(solution, known) {
-  const { route, from, to, problem } = solution;
+  const { route, isFromMap, from, to } = solution;
   const { wanted } = namesOf(solution);
   if (route === "compare") return `N = ${known} ÷ map distance`;
-  if (route === "ratio") return `${wanted} = ${known} ${problem.type === "findReal" ? "×" : "÷"} N`;
+  if (route === "ratio") return `${wanted} = ${known} ${isFromMap ? "×" : "÷"} N`;
   const counted = isOne(from) ? known : `${known} ÷ ${numberText(from)}`;
   return isOne(to)
     ? `${wanted} in ${to.unit} = ${counted}`
@@ -125,11 +127,10 @@ function sumSteps(solution, sums, computed) {
   ];
 }
 
-function substituted(solution, first) {
-  if (solution.route !== "key") return `${namesOf(solution).wanted} = ${sumText(first)}`;
-  const { known, from } = solution;
-  return formulaOf(solution, formatNumber(changeUnit(valueOf(known), known.unit, from.unit)));
-}
+const substituted = (solution, first) =>
+  solution.route === "key"
+    ? formulaOf(solution, numberText(solution.unified))
+    : `${namesOf(solution).wanted} = ${sumText(first)}`;
 
 function lastStep(solution, conversions, last) {
   const { unit, places, shown } = solution;

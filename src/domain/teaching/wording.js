@@ -1,6 +1,7 @@
 // The words for a plan and its pieces, which the steps, the slips and the help all share.
-import { formatNumber, formatQuantity } from "../format";
+import { formatNumber, formatQuantity, formatUnitFact } from "../format";
 import { isOne, valueOf } from "../work/pieces";
+import { shortWayOf } from "../work/plan";
 
 export const OPERATOR_VERBS = { "×": "multiply", "÷": "divide" };
 
@@ -10,56 +11,63 @@ export const numberText = (amount) => formatNumber(valueOf(amount));
 export const figureText = ({ value, unit }) =>
   unit ? formatQuantity(value, unit) : formatNumber(value);
 
+export const sentences = (...texts) => texts.filter(Boolean).join(" ");
+
+/** The fact that a conversion needs. */
+export const factOf = ({ left, unit }) => `${formatUnitFact(left.unit, unit)}.`;
+
 /** The names of what is given and what is wanted, and of where each lies. */
-export function namesOf({ problem: { type, scaleGivenAs } }) {
+export function namesOf({ route, isFromMap, ruler, problem }) {
   const [map, real] = [
     { name: "map distance", place: "on the map" },
     { name: "real distance", place: "on the ground" },
   ];
-  const [known, wanted] = type === "findReal" ? [map, real] : [real, map];
+  const [known, wanted] = isFromMap ? [map, real] : [real, map];
   return {
     known: known.name,
-    wanted: type === "findScale" ? "N" : wanted.name,
+    wanted: route === "compare" ? "N" : wanted.name,
     here: known.place,
     there: wanted.place,
-    lot: scaleGivenAs === "bar" ? "segment" : "lot",
+    lot: problem.scaleGivenAs === "bar" ? "segment" : "lot",
+    measured: ruler?.isOnBar ? "one segment" : "the route",
   };
 }
 
-/** The unit in which a ratio is read: that of the length on the map. */
-export const mapUnitOf = ({ problem: { type, mapUnit, answerUnit } }) =>
-  type === "findMap" ? answerUnit : mapUnit;
+export const segmentText = ({ problem: { scaleKey } }) =>
+  `A segment is one block of the bar, such as from 0 to ${formatQuantity(scaleKey.realValue, scaleKey.realUnit)}.`;
 
-function keyMeaning(solution) {
+function keyMeaning(solution, aside = "") {
   const { from, to } = solution;
   const { here, there } = namesOf(solution);
-  return isOne(from)
-    ? `Each ${from.unit} ${here} is ${lengthText(to)} ${there}`
-    : `Every ${lengthText(from)} ${here} is ${lengthText(to)} ${there}`;
+  const each = isOne(from) ? `Each ${from.unit}` : `Every ${lengthText(from)}`;
+  return `${each}${aside} ${here} is ${lengthText(to)} ${there}`;
 }
 
-export function meaningOf(solution) {
-  const { route, n, problem } = solution;
-  const unit = mapUnitOf(solution);
-  const one = formatQuantity(1, unit);
+/** It also gives the scale in the number line's units, unless help finds the answer among them. */
+export function meaningOf(solution, { hidesAnswer = false } = {}) {
+  const { route, isFromMap, n, map, problem } = solution;
   if (route === "compare") {
-    return `A scale of 1:N means that ${one} on the map is N\u00A0${unit} on the ground. Find N.`;
+    return `A scale of 1:N means that ${formatQuantity(1, map.unit)} on the map is N\u00A0${map.unit} on the ground. Find N.`;
   }
+  const line = shortWayOf(solution);
+  const joins = (side) => line[side] !== solution[side] && !(hidesAnswer && isOne(line.factor));
+  const whichIs = (side) => (joins(side) ? `, which is ${lengthText(line[side])}` : "");
   if (route === "key") {
-    const { realValue, realUnit } = problem.scaleKey;
-    return problem.picture?.ruler?.along === "bar"
-      ? `Each segment of the bar is ${formatQuantity(realValue, realUnit)} on the ground.`
-      : `${keyMeaning(solution)}.`;
+    const aside = joins("from") ? ` (${lengthText(line.from)})` : "";
+    return `${keyMeaning(solution, aside)}${whichIs("to")}.`;
   }
+  const [mapSide, groundSide] = isFromMap ? ["from", "to"] : ["to", "from"];
   const ratio = formatQuantity(valueOf(n));
   const printed = problem.scaleGivenAs === "fraction" ? ratio.replace(":", "/") : ratio;
-  const ground = formatQuantity(valueOf(n), unit);
-  return `${printed} means that ${one} on the map is ${ground} on the ground. The number ${numberText(n)} is called N.`;
+  return (
+    `${printed} means that ${lengthText(solution[mapSide])} on the map is ` +
+    `${lengthText(solution[groundSide])} on the ground${whichIs(groundSide)}. Call ${numberText(n)}\u00A0N.`
+  );
 }
 
 /** Why a piece of the kind is a multiplication or a division. */
 export function reasonFor(kind, solution) {
-  const { from, to } = solution;
+  const { route, known, from, to } = solution;
   const { there, lot } = namesOf(solution);
   switch (kind) {
     case "enlarge":
@@ -69,9 +77,9 @@ export function reasonFor(kind, solution) {
     case "compare":
       return "N is how many times the map distance fits into the real distance, so divide.";
     case "count":
-      return isOne(to)
+      return route === "key" && isOne(to)
         ? `${keyMeaning(solution)}, so divide.`
-        : `To count the ${lot}s of ${lengthText(from)}, divide.`;
+        : `How many ${lot}s of ${lengthText(from)} fit into ${lengthText(known)}? Divide.`;
     default:
       return `Each ${isOne(from) ? from.unit : lot} is ${lengthText(to)} ${there}, so multiply.`;
   }

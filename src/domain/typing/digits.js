@@ -7,6 +7,7 @@ const FRACTION = /^(\d*|(\d{3} )+\d{1,3})$/;
 const DECIMAL_OR_GROUPED = /^[1-9]\d{0,2}[.,]\d{3}$/;
 // Nobody ends a scale's decimals with a zero, so the mark is probably a misplaced group.
 const LOOSELY_GROUPED_SCALE = /^[1-9]\d*[.,]\d*0$/;
+const LONG_QUOTIENT = /^[1-9]\d{0,2}([.,])\d{3,}$/;
 const LOOSELY_GROUPED_DISTANCE = /^[1-9]\d*([.,])(\d{3}|0{4,})$/;
 // A decimal keypad has no colon, so 1.25000 may stand for 1:25000.
 const RATIO_WITHOUT_COLON = /^1[., ]([1-9][\d ,.']+)$/;
@@ -32,14 +33,24 @@ const asGrouped = (text) => Decimal(digitsOf(text));
 
 const tidy = (text) => text.trim().replace(/ ?([.,٫']) ?/g, "$1");
 
-/** Every value that digits and marks can mean: none if malformed, two if ambiguous. */
-export function possibleValues(digitsAndMarks, { isScale, getDecimalMark }) {
+function scaleValues(text, { limits, getDecimalMark }) {
+  const both = () => [...asDecimal(text), asGrouped(text)];
+  const isWellGrouped = DECIMAL_OR_GROUPED.test(text);
+  if (LOOSELY_GROUPED_SCALE.test(text)) return isWellGrouped ? [asGrouped(text)] : both();
+
+  // Only in a drill does a scale have decimals: those of a division that did not end.
+  const mark = limits === "answer" && text.match(LONG_QUOTIENT)?.[1];
+  const isOwnMark = mark && mark === getDecimalMark();
+  if (isWellGrouped) return isOwnMark ? both() : [asGrouped(text)];
+  return mark && (mark === "," || !isOwnMark) ? both() : asDecimal(text);
+}
+
+/** Every value that digits and marks can mean in a field: none if malformed, two if ambiguous. */
+export function possibleValues(digitsAndMarks, field) {
   const text = tidy(digitsAndMarks);
-  if (isScale && DECIMAL_OR_GROUPED.test(text)) return [asGrouped(text)];
+  if (!field.unit) return scaleValues(text, field);
   const mark = text.match(LOOSELY_GROUPED_DISTANCE)?.[1];
-  const mayBeGrouped = isScale
-    ? LOOSELY_GROUPED_SCALE.test(text)
-    : mark && mark !== getDecimalMark();
+  const mayBeGrouped = mark && mark !== field.getDecimalMark();
   return [...asDecimal(text), ...(mayBeGrouped ? [asGrouped(text)] : [])];
 }
 
@@ -48,5 +59,5 @@ export function valuesAfterMissingColon(digitsAndMarks) {
   const text = tidy(digitsAndMarks);
   const rest = text.match(RATIO_WITHOUT_COLON)?.[1];
   if (!rest || GROUPED_IN_THREES.test(text) || GROUPED_IN_LAKHS.test(text)) return [];
-  return possibleValues(rest, { isScale: true }).filter((value) => value.mod(1).eq(0));
+  return scaleValues(rest, {}).filter((value) => value.mod(1).eq(0));
 }

@@ -5,41 +5,52 @@ import { possibleValues, valuesAfterMissingColon } from "./digits";
 import { normalise } from "./normalise";
 import { UNIT_SPELLINGS, withoutOpening, wordingError } from "./words";
 
-// A refused text is only half typed if one of these endings would mend it.
-const ENDINGS = ["1", "00", "000", "0 000", "00 000", "0,000", "0.000", "o1", "n1"];
+// A refused text is only half typed if something that may come next would mend it.
+const WHAT_MAY_COME_NEXT = {
+  "a digit, after 0. or 1:": ["1"],
+  "the rest of a group of three, after 50 0 or 1,000,": ["00", "000"],
+  "the rest of a lakh, after 10 0 or 10,00,0": ["0 000", "00 000", "0,000", "0.000"],
+  "the rest of “1 to 1” or “1 in 1”, after its t or i": ["o1", "n1"],
+};
 
 const TINY = 0.001;
 
 const refuse = (message) => ({ status: "refused", message });
 
-const DECIMALS_MESSAGE = `Use at most ${MAX_DECIMALS} decimal places.`;
+/** No answer is this small, unless a unit or an operation is wrong. Rounding would not help. */
+const isTinyAnswer = (value, { limits }) => limits === "answer" && value.lt(TINY);
 
-function limitError(value, { limits = "value" }) {
+function limitError(value, field) {
+  const { limits } = field;
   if (value.eq(0)) return "The number must be greater than 0.";
   if (limits === "none") return null;
   const largest = limits === "wholeScale" ? MAX_SCALE : MAX_VALUE;
-  // No answer is this far out, unless it comes from the wrong operation.
-  const hint = limits === "answer" ? " Check whether you need × or ÷." : "";
+  const hint = limits === "answer" ? " Check the units, and whether you need × or ÷." : "";
   if (value.gt(largest)) return `The number can be at most ${formatNumber(largest)}.${hint}`;
   if (limits === "wholeScale" && decimalPlaces(value) > 0) {
     return "A scale needs a whole number, 1 or more.";
   }
   if (decimalPlaces(value) <= MAX_DECIMALS) return null;
-  return DECIMALS_MESSAGE + (value.lt(TINY) ? hint : "");
+  return `Use at most ${MAX_DECIMALS} decimal places.${isTinyAnswer(value, field) ? hint : ""}`;
 }
+
+const valuesOf = (digits, field) => [
+  ...(field.unit ? [] : valuesAfterMissingColon(digits)),
+  ...possibleValues(digits, field),
+];
 
 function offer(message, values, field) {
   const choices = values.map((value) => {
     const text = formatForTyping(value, field.getDecimalMark());
     // A leading zero settles that the mark in a scale is a decimal mark.
-    const isDoubtful = !field.unit && value.gte(1) && value.lt(1000) && decimalPlaces(value) > 1;
+    const isDoubtful = valuesOf(text, field).some((other) => !other.eq(value));
     return { label: formatQuantity(value, field.unit), text: isDoubtful ? `0${text}` : text };
   });
   return { status: "ambiguous", message, choices };
 }
 
 function read(typed, field) {
-  const { unit = null, getDecimalMark } = field;
+  const { unit = null } = field;
   const normal = normalise(typed);
   if (!normal) return { status: "blank" };
   const { text, hasColon } = withoutOpening(normal, unit);
@@ -49,7 +60,7 @@ function read(typed, field) {
   if (wrongWords) return refuse(wrongWords);
   if (sign.includes("-")) return refuse("The number must be greater than 0.");
 
-  const plain = possibleValues(digits, { isScale: !unit, getDecimalMark });
+  const plain = possibleValues(digits, field);
   const afterColon = unit || hasColon ? [] : valuesAfterMissingColon(digits);
   const values = [...afterColon, ...plain];
   if (values.length === 0) {
@@ -68,7 +79,9 @@ function read(typed, field) {
   const [value] = plain.length > 0 ? plain : values;
   const error = limitError(value, field);
   const rounded = value.round(MAX_DECIMALS);
-  if (error?.startsWith(DECIMALS_MESSAGE) && rounded.gt(0)) return offer(error, [rounded], field);
+  if (error && !limitError(rounded, field) && !isTinyAnswer(value, field)) {
+    return offer(error, [rounded], field);
+  }
   if (error) return refuse(error);
   return {
     status: "read",
@@ -82,7 +95,7 @@ function isHalfTyped(typed, field) {
   const unitEndings = (UNIT_SPELLINGS[field.unit] ?? [])
     .filter((spelling) => letters && spelling.startsWith(letters))
     .map((spelling) => spelling.slice(letters.length));
-  return [...ENDINGS, ...unitEndings].some(
+  return [...Object.values(WHAT_MAY_COME_NEXT).flat(), ...unitEndings].some(
     (ending) => read(typed + ending, field).status !== "refused",
   );
 }

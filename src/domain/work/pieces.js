@@ -10,7 +10,10 @@ const ONE = Decimal(1);
 const OPERATIONS = {
   "×": (a, b) => [a.dividend.times(b.dividend), a.divisor.times(b.divisor)],
   "÷": (a, b) => [a.dividend.times(b.divisor), a.divisor.times(b.dividend)],
-  "−": (a, b) => [a.dividend.minus(b.dividend), ONE],
+  "−": (a, b) => [
+    a.dividend.times(b.divisor).minus(b.dividend.times(a.divisor)),
+    a.divisor.times(b.divisor),
+  ],
 };
 
 export const given = (value, unit = null) => ({ dividend: Decimal(value), divisor: ONE, unit });
@@ -39,9 +42,13 @@ export const isPiece = (amount) => Boolean(amount.operator);
 
 export const isOne = ({ dividend, divisor }) => dividend.eq(divisor);
 
+export const isEqual = (a, b) => a.dividend.times(b.divisor).eq(b.dividend.times(a.divisor));
+
 /** Every piece under an amount, in the order in which they are worked. */
 export const piecesOf = (amount) =>
   isPiece(amount) ? [...piecesOf(amount.left), ...piecesOf(amount.right), amount] : [];
+
+export const conversionIn = (amount) => piecesOf(amount).find(({ kind }) => kind === "convert");
 
 /** Nobody multiplies or divides by 1. A reading or a change of unit is always work. */
 export const isIdle = ({ kind, left, operator, right }) =>
