@@ -1,5 +1,5 @@
 import { Stack } from "expo-router";
-import { Provider } from "react-redux";
+import { Provider, useDispatch } from "react-redux";
 import { Frame } from "@/components/shell/Frame";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
 import { StorageBanners } from "@/components/shell/StorageBanners";
@@ -8,6 +8,7 @@ import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
 import "@/services/browserBack.service";
 import { appStore } from "@/store/appStore";
+import { abandonSession } from "@/store/drillActions";
 
 const SCREEN_OPTIONS = { headerShown: false };
 
@@ -41,6 +42,7 @@ export function ErrorBoundary({ retry }) {
 
 function Screens() {
   const storage = useStorage();
+  const dispatch = useDispatch();
   if (storage.phase === "loading") return null;
   if (storage.phase === "unreadable") {
     return (
@@ -57,7 +59,10 @@ function Screens() {
   return (
     <>
       <StorageBanners storage={storage} />
-      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError} />
+      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError}>
+        {/* However a drill is left, the tabs come back, and its session cannot be carried on. */}
+        <Stack.Screen name="(tabs)" listeners={{ focus: () => dispatch(abandonSession()) }} />
+      </Stack>
     </>
   );
 }

@@ -6,9 +6,8 @@ import { Body, Screen } from "@/components/Screen";
 import { RecentSessions } from "@/components/stats/RecentSessions";
 import { TypeAccuracy } from "@/components/stats/TypeAccuracy";
 import { WeakTypes } from "@/components/stats/WeakTypes";
-import { StatTiles } from "@/components/StatTiles";
+import { accuracyTiles, StatTiles } from "@/components/StatTiles";
 import { formatNumber } from "@/domain/format";
-import { accuracyPercent, accuracyTone } from "@/domain/statistics";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useStartDrill } from "@/hooks/useStartDrill";
@@ -29,12 +28,7 @@ function Totals({ score, completedCount }) {
       <StatTiles
         tiles={[
           { label: "Answered", value: answered, tone: "primary", testID: "total-answered" },
-          {
-            label: "Accuracy",
-            value: `${accuracyPercent(score)}%`,
-            tone: accuracyTone(score),
-            testID: "accuracy",
-          },
+          ...accuracyTiles(score),
           { label: "Sessions completed", value: formatNumber(completedCount), tone: "neutral" },
         ]}
       />

@@ -49,16 +49,16 @@ export default function DrillScreen() {
   const drill = useDrill();
   const [firstHelped, setFirstHelped] = useState(null);
   if (!drill) return null;
-  const { session, question, number, attempt } = drill;
+  const { question, number, length, answeredCount, attempt } = drill;
   return (
     <Screen>
       <TitleBar
-        title={`Question ${number} of ${session.length}`}
+        title={`Question ${number} of ${length}`}
         backLabel="Quit"
         backIcon="close"
         onBack={drill.quit}
       />
-      <Meter label="Session progress" percent={(session.answeredCount / session.length) * 100} />
+      <Meter label="Session progress" percent={(answeredCount / length) * 100} />
       {attempt ? (
         <Graded
           question={question}

@@ -1,7 +1,23 @@
 import { StyleSheet, View } from "react-native";
+import { formatNumber } from "@/domain/format";
+import { accuracyPercent, accuracyTone } from "@/domain/statistics";
 import { layout, space } from "@/theme";
 import { AppText } from "./AppText";
 import { TintedBox } from "./Card";
+
+/** A score's accuracy and, where there was any, the help that it leaves out. */
+export function accuracyTiles(score) {
+  const tile = {
+    value: `${accuracyPercent(score)}%`,
+    tone: accuracyTone(score),
+    testID: "accuracy",
+  };
+  if (score.helped === 0) return [{ ...tile, label: "Accuracy" }];
+  return [
+    { label: "Right with help", value: formatNumber(score.helped), tone: "primary" },
+    { ...tile, label: "Accuracy on your own" },
+  ];
+}
 
 export function StatTiles({ tiles }) {
   return (

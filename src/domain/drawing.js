@@ -1,57 +1,59 @@
 // Which questions a session gets, and in what order.
-import { decimalPlaces } from "./decimal";
-import { storedAnswerOf } from "./questionTypes";
-import { valueOf, workedPieces } from "./work/pieces";
+import { difficultyOf, levelOf } from "./levels";
+import { DRILL_TYPES, storedAnswerOf } from "./questionTypes";
+import { workedPieces } from "./work/pieces";
 import { planWork } from "./work/plan";
 
-export function shuffled(items, random = Math.random) {
-  const left = [...items];
-  return items.map(() => left.splice(Math.floor(random() * left.length), 1)[0]);
-}
+/** Lowest first. `ranksOf` gives a list, in which each rank breaks the ties of the one before. */
+const rankedBy = (items, ranksOf) =>
+  items
+    .map((item) => ({ item, ranks: ranksOf(item) }))
+    .sort((a, b) => a.ranks.reduce((order, rank, place) => order || rank - b.ranks[place], 0))
+    .map(({ item }) => item);
 
-/** Lowest first. Each rank is worked out once. */
-const rankedBy = (questions, rankOf) =>
-  questions
-    .map((question) => ({ question, rank: rankOf(question) }))
-    .sort((a, b) => a.rank - b.rank)
+export const shuffled = (items) => rankedBy(items, () => [Math.random()]);
+
+/**
+ * The least-answered questions, then those nearest the pupil's level, with the types in turn.
+ * `timesAnswered` and `levelGap` each take a question.
+ */
+export function drawQuestions(pool, length, { timesAnswered, levelGap }) {
+  const ranked = rankedBy(pool, (one) => [timesAnswered(one), levelGap(one), Math.random()]);
+  const isDue = (question) => timesAnswered(question) === timesAnswered(ranked[0]);
+  // The type with most left leads, so that none runs out early and has to repeat.
+  const turns = rankedBy(
+    DRILL_TYPES.map((type) => ranked.filter((question) => question.type === type)),
+    (queue) => [-queue.filter(isDue).length, Math.random()],
+  ).flatMap((queue) => queue.map((question, turn) => ({ question, turn })));
+  const drawn = rankedBy(turns, ({ question, turn }) => [turn > 0, timesAnswered(question), turn])
+    .slice(0, length)
     .map(({ question }) => question);
-
-/** timesAnswered gives the count for a question's id. Equals come in a random order. */
-const leastAnswered = (pool, timesAnswered, random) =>
-  rankedBy(pool, ({ id }) => timesAnswered(id) + random());
-
-/** Each piece of work counts, and so do decimals in the given distance and rounding. */
-export function difficultyOf(question) {
-  const { work, known } = planWork(question);
-  const pieceCount = workedPieces(work).length;
-  const hasDecimals = decimalPlaces(valueOf(known)) > 0;
-  const needsRounding = question.answerDecimals !== undefined;
-  return 2 * pieceCount + (hasDecimals ? 1 : 0) + (needsRounding ? 3 : 0);
+  // Using a scale comes before finding one.
+  return rankedBy(drawn, (one) => [levelOf(one), one.type === "findScale", difficultyOf(one)]);
 }
 
-/** The least-answered questions of the pool, easier ones first. */
-export function drawQuestions(pool, length, timesAnswered, random = Math.random) {
-  return rankedBy(leastAnswered(pool, timesAnswered, random).slice(0, length), difficultyOf);
-}
-
-// What makes two questions alike, and how much it matters. Each outweighs all below it.
-const TRAITS = [
-  [16, ({ scaleGivenAs = "ratio" }) => scaleGivenAs],
-  [8, ({ picture }) => Boolean(picture)],
-  [4, ({ realUnit }) => realUnit],
-  [2, ({ mapUnit }) => mapUnit],
-  [1, ({ scaleKey, realUnit }) => (scaleKey?.realUnit ?? realUnit) === realUnit],
-];
+const operationsOf = (question) =>
+  workedPieces(planWork(question).work)
+    .filter(({ kind }) => kind !== "read")
+    .map(({ kind, operator }) => kind + operator)
+    .join();
 
 /** The pool's nearest question of the same type with another answer, or undefined. */
-export function drawAlike(model, pool, timesAnswered, random = Math.random) {
-  const likeness = (question) =>
-    TRAITS.reduce((sum, [weight, trait]) => sum + (trait(question) === trait(model)) * weight, 0);
+export function drawAlike(model, pool, timesAnswered) {
+  const [difficulty, operations] = [difficultyOf(model), operationsOf(model)];
   const candidates = pool.filter(
     (question) =>
       question.type === model.type && storedAnswerOf(question) !== storedAnswerOf(model),
   );
-  const best = Math.max(...candidates.map(likeness));
-  const nearest = candidates.filter((question) => likeness(question) === best);
-  return leastAnswered(nearest, timesAnswered, random)[0];
+  return rankedBy(candidates, (question) => [
+    Math.max(difficultyOf(question), difficulty),
+    operationsOf(question) !== operations,
+    timesAnswered(question),
+    question.scaleGivenAs !== (model.scaleGivenAs ?? "ratio"),
+    Boolean(question.picture) !== Boolean(model.picture),
+    question.realUnit !== model.realUnit,
+    question.mapUnit !== model.mapUnit,
+    Math.abs(Math.log(question.scaleDenominator / model.scaleDenominator)),
+    Math.random(),
+  ])[0];
 }

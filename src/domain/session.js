@@ -21,14 +21,6 @@ export const endSession = (session, status, now) => ({
   endedAt: now < session.startedAt ? session.startedAt : now,
 });
 
-/** Room for one more question, even in a session that has just been completed. */
-export const lengthened = (session) => ({
-  ...session,
-  length: session.length + 1,
-  status: "active",
-  endedAt: undefined,
-});
-
 /** A right answer with help counts as answered, and earns nothing. */
 export const isEarned = ({ correct, helped }) => correct && !helped;
 

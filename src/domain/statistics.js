@@ -61,10 +61,18 @@ export function accuracyPercent(score) {
 export const accuracyText = (score) =>
   `${accuracyPercent(score)}% correct${score.helped > 0 ? " on your own" : ""}`;
 
-export const accuracyTone = (score) => {
+export const countsText = ({ answered, correct, helped }) =>
+  helped > 0
+    ? `${answered} answered: ${correct} right on your own, ${helped} with help`
+    : `${correct} of ${answered}`;
+
+/** Helped is not wrong, so only wrong answers bring the warning colour. */
+export function accuracyTone(score) {
   if (score.answered === 0) return "neutral";
-  return isBelow(score, TARGET_PERCENT) ? "warning" : "correct";
-};
+  if (!isBelow(score, TARGET_PERCENT)) return "correct";
+  const withHelp = { ...score, correct: score.correct + score.helped };
+  return isBelow(withHelp, TARGET_PERCENT) ? "warning" : "primary";
+}
 
 export const scoreOfSession = ({ answeredCount, correctCount, helpedCount = 0 }) => ({
   answered: answeredCount,

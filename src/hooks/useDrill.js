@@ -1,8 +1,9 @@
 import { router } from "expo-router";
 import { useEffect, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { confirmThen } from "@/services/confirm.service";
 import { backToPractice, goBackOr } from "@/services/navigation.service";
-import { abandonSession, moveOn, moveOnToAlike, submitAnswer } from "@/store/drillActions";
+import { moveOn, moveOnToAlike, submitAnswer } from "@/store/drillActions";
 import { selectCurrentMistake, selectDrill } from "@/store/selectors";
 import { useLeaveGuard } from "./useLeaveGuard";
 import { useStopwatch } from "./useStopwatch";
@@ -13,7 +14,7 @@ const QUIT_DIALOG = {
   action: "Quit",
 };
 
-const CHILD_PATHS = ["/feedback", "/how-scale-works"];
+const PLACE = { parent: "/practice", children: ["/feedback", "/how-scale-works"] };
 
 const showSummary = () => router.replace("/drill/summary");
 
@@ -23,7 +24,7 @@ export function useDrill() {
   const { session, questions, index, attempts, notice } = useSelector(selectDrill);
   const mistake = useSelector(selectCurrentMistake);
   const isActive = session?.status === "active";
-  const [sessionId] = useState(isActive ? session.id : null);
+  const [hasSession] = useState(isActive);
 
   const elapsedMs = useStopwatch();
   const shownAtMs = useRef(0);
@@ -31,24 +32,25 @@ export function useDrill() {
     shownAtMs.current = elapsedMs();
   }, [index, elapsedMs]);
 
-  useLeaveGuard(Boolean(sessionId), {
-    ...(isActive ? { dialog: QUIT_DIALOG } : { instead: showSummary }),
-    childPaths: CHILD_PATHS,
+  useLeaveGuard(hasSession, PLACE, (leave, action) => {
+    if (isActive) confirmThen(QUIT_DIALOG, leave);
+    // A finished session is left only for its summary, which replaces it.
+    else if (action.type === "REPLACE") leave();
+    else showSummary();
   });
   useEffect(() => {
-    if (!sessionId) backToPractice();
-    // However the screen goes, the session cannot be carried on.
-    return () => dispatch(abandonSession(sessionId));
-  }, [dispatch, sessionId]);
+    if (!hasSession) backToPractice();
+  }, [hasSession]);
 
-  if (!sessionId) return null;
+  if (!hasSession) return null;
   const question = questions[index];
   return {
-    session,
     question,
     mistake,
     attempt: attempts[index],
     number: index + 1,
+    length: questions.length,
+    answeredCount: attempts.length,
     notice: index === 0 ? notice : null,
     submit(value, helpStep) {
       const sessionMs = elapsedMs();
@@ -60,6 +62,6 @@ export function useDrill() {
       if (wasLast) showSummary();
     },
     tryAlike: () => dispatch(moveOnToAlike()),
-    quit: () => (isActive ? goBackOr("/practice") : showSummary()),
+    quit: () => goBackOr(PLACE.parent),
   };
 }

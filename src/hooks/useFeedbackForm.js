@@ -14,7 +14,7 @@ const DISCARD_DIALOG = {
   action: "Discard",
 };
 
-const CHILD_PATHS = ["/feedback/link"];
+const PLACE = { parent: "/more", children: ["/feedback/link"] };
 
 const newDraft = (category) => ({ id: newId(), category, text: "" });
 
@@ -33,7 +33,7 @@ export function useFeedbackForm() {
     content: JSON.stringify([draft, question?.id]),
     isChanged: text !== "",
     dialog: DISCARD_DIALOG,
-    childPaths: CHILD_PATHS,
+    place: PLACE,
     onSaved() {
       setOutcome({ savedId: draft.id });
       setDraft(newDraft("bug"));

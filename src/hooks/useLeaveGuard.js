@@ -1,39 +1,24 @@
 import { useIsFocused, useNavigation, usePathname } from "expo-router";
 import { usePreventRemove } from "expo-router/react-navigation";
-import { useEffect, useEffectEvent } from "react";
+import { useEffect } from "react";
 import { guardBrowserBack } from "@/services/browserBack.service";
-import { confirmThen } from "@/services/confirm.service";
+import { goBackOr } from "@/services/navigation.service";
 
 /**
- * Steps in before the screen is left, whether by a button, by Back or by the iOS swipe.
- * It shows `dialog`, and calls `onLeave` if that is confirmed, or it goes somewhere `instead`.
- * childPaths name the screens that open on top, which a browser's Forward may lead to.
+ * Steps in before the screen is left, whether by a button, by Back or by the iOS swipe:
+ * onAttempt(leave, action) calls leave to let it happen. `place` is a constant with the paths
+ * of the screen's `parent`, and of any `children` that open on top of it.
  */
-export function useLeaveGuard(isGuarded, { dialog, onLeave, instead, childPaths }) {
+export function useLeaveGuard(isGuarded, place, onAttempt) {
   const navigation = useNavigation();
   const isFocused = useIsFocused();
   const path = usePathname();
 
-  function attempt(leave) {
-    if (instead) return;
-    confirmThen(dialog, () => {
-      onLeave?.();
-      leave();
-    });
-  }
-
-  usePreventRemove(isGuarded, ({ data: { action } }) => {
-    const leave = () => navigation.dispatch(action);
-    // Only the browser's history resets the stack, and that has been dealt with already.
-    if (action.type === "RESET" || (instead && action.type === "REPLACE")) leave();
-    else if (instead) instead();
-    else attempt(leave);
-  });
-
-  const onAttempt = useEffectEvent(attempt);
+  usePreventRemove(isGuarded, ({ data: { action } }) =>
+    onAttempt(() => navigation.dispatch(action), action),
+  );
   useEffect(() => {
     if (!isGuarded || !isFocused) return undefined;
-    const paths = [path, ...(childPaths ?? [])];
-    return guardBrowserBack({ paths, attempt: (leave) => onAttempt(leave), onStay: instead });
-  }, [isGuarded, isFocused, path, childPaths, instead]);
+    return guardBrowserBack([path, ...place.children], () => goBackOr(place.parent));
+  }, [isGuarded, isFocused, path, place]);
 }

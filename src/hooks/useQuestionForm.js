@@ -17,6 +17,8 @@ const DISCARD_DIALOG = {
   action: "Discard",
 };
 
+const PLACE = { parent: "/questions", children: [] };
+
 const useDistances = ({ mapValue, mapUnit, realValue, realUnit }) => [
   useDistanceField({ initialUnit: mapUnit, initialValue: mapValue }),
   useDistanceField({ initialUnit: realUnit, initialValue: realValue }),
@@ -78,7 +80,8 @@ export function useQuestionForm(questionId) {
     content,
     isChanged: content !== initialContent,
     dialog: DISCARD_DIALOG,
-    onSaved: () => goBackOr("/questions"),
+    place: PLACE,
+    onSaved: () => goBackOr(PLACE.parent),
   });
 
   return {

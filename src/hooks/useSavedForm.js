@@ -1,5 +1,6 @@
 import { useEffect, useEffectEvent, useRef, useState } from "react";
 import { useDispatch, useSelector } from "react-redux";
+import { confirmThen } from "@/services/confirm.service";
 import { selectIsAllSaved } from "@/store/slices/storageSlice";
 import { useLeaveGuard } from "./useLeaveGuard";
 
@@ -8,7 +9,7 @@ import { useLeaveGuard } from "./useLeaveGuard";
  * before unsaved typing is left. content is a string of all that was typed: typing on after
  * Save cancels onSaved. Gives a function that dispatches a save from recordActions.
  */
-export function useSavedForm({ content, isChanged, onSaved, dialog, childPaths }) {
+export function useSavedForm({ content, isChanged, onSaved, dialog, place }) {
   const dispatch = useDispatch();
   const [submitted, setSubmitted] = useState(null);
   const isAllSaved = useSelector(selectIsAllSaved);
@@ -19,11 +20,12 @@ export function useSavedForm({ content, isChanged, onSaved, dialog, childPaths }
   useEffect(() => {
     if (isAllSaved) undo.current = null;
   });
-  useLeaveGuard(isChanged && !isSubmitted, {
-    dialog,
-    childPaths,
-    onLeave: () => undo.current && dispatch(undo.current),
-  });
+  useLeaveGuard(isChanged && !isSubmitted, place, (leave) =>
+    confirmThen(dialog, () => {
+      if (undo.current) dispatch(undo.current);
+      leave();
+    }),
+  );
 
   const finish = useEffectEvent(onSaved);
   const isSaved = isAllSaved && isSubmitted;
@@ -33,7 +35,7 @@ export function useSavedForm({ content, isChanged, onSaved, dialog, childPaths }
 
   return (saveAction) => {
     const takeBack = dispatch(saveAction);
-    undo.current ??= takeBack;
+    if (!undo.current) undo.current = takeBack;
     setSubmitted(content);
   };
 }

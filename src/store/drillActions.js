@@ -3,7 +3,7 @@ import { drawAlike } from "@/domain/drawing";
 import { isCorrect } from "@/domain/grading";
 import { mistakeAfter } from "@/domain/mistakes";
 import { putRecord } from "@/domain/records/edits";
-import { endSession, lengthened, sessionAfter } from "@/domain/session";
+import { endSession, sessionAfter } from "@/domain/session";
 import { solveQuestion } from "@/domain/solve";
 import { newId } from "./newId";
 import { now } from "./now";
@@ -13,7 +13,6 @@ import {
   selectMistakes,
   selectQuestionsById,
   selectResetId,
-  selectSessions,
   selectTimesAnswered,
 } from "./selectors";
 import {
@@ -30,7 +29,7 @@ export const submitAnswer =
     const state = getState();
     const { session, questions, index, attempts } = selectDrill(state);
     const question = questions[index];
-    if (session?.status !== "active" || question.id !== questionId || attempts[index]) return;
+    if (question?.id !== questionId || attempts[index] || session.status === "abandoned") return;
 
     const correct = isCorrect(solveQuestion(question), value);
     const attempt = {
@@ -45,7 +44,7 @@ export const submitAnswer =
       durationMs: Math.max(0, Math.round(durationMs)),
       resetId: selectResetId(state),
     };
-    const counted = sessionAfter(session, attempt);
+    const counted = sessionAfter({ ...session, length: questions.length }, attempt);
     const edits = [putRecord("attempts", attempt), putRecord("sessions", counted)];
     const mistake = mistakeAfter(selectMistakes(state), attempt);
     // Another browser tab may have deleted the question since the session began.
@@ -70,21 +69,19 @@ export const moveOn = () => (dispatch, getState) => {
 export const moveOnToAlike = () => (dispatch, getState) => {
   const drill = selectDrill(getState());
   if (!isAtVerdict(drill)) return;
-  const { session, questions, index } = drill;
+  const { questions, index } = drill;
   const timesAnswered = selectTimesAnswered(getState());
   const unused = bank.filter(({ id }) => !questions.some((used) => used.id === id));
   const question =
     drawAlike(questions[index], unused, timesAnswered) ??
     drawAlike(questions[index], bank, timesAnswered);
-  dispatch(questionAdded({ session: lengthened(session), question }));
+  dispatch(questionAdded(question));
 };
 
-export const abandonSession = (sessionId) => (dispatch, getState) => {
+export const abandonSession = () => (dispatch, getState) => {
   const { session } = selectDrill(getState());
-  if (session?.status !== "active" || session.id !== sessionId) return;
+  if (session?.status !== "active") return;
   const abandoned = endSession(session, "abandoned", now());
   dispatch(drillAbandoned(abandoned));
-  // A finished session stays finished if its extra question is left unanswered.
-  const stored = selectSessions(getState()).findLast(({ id }) => id === sessionId);
-  if (stored && stored.status !== "completed") dispatch(commit([putRecord("sessions", abandoned)]));
+  if (session.answeredCount > 0) dispatch(commit([putRecord("sessions", abandoned)]));
 };

@@ -1,5 +1,6 @@
 import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import bank from "@/data/bank.json";
+import { levelOf, pupilLevels } from "@/domain/levels";
 import { newestMistakeFirst } from "@/domain/mistakes";
 import { DEFAULT_SESSION_LENGTH } from "@/domain/session";
 import { addTallies, isSinceReset, tallyAttempts } from "@/domain/statistics";
@@ -11,6 +12,7 @@ const flatList = (list) => {
   return (state) => flatten(state.records[list]);
 };
 
+const selectAttempts = flatList("attempts");
 export const selectSessions = flatList("sessions");
 export const selectMistakes = flatList("mistakes");
 const selectCustomQuestions = flatList("customQuestions");
@@ -73,21 +75,25 @@ export const selectTally = createSelector(
   (pages, resetId, resetAt) => addTallies(pages.map((page) => tallyPage(page, resetId, resetAt))),
 );
 
-function countAnswers(...pages) {
+/** A function from a question to how often it was ever answered, resets included. */
+export function selectTimesAnswered(state) {
   const counts = new Map();
-  for (const page of pages) {
-    for (const { questionId } of page) counts.set(questionId, (counts.get(questionId) ?? 0) + 1);
+  for (const { questionId } of selectAttempts(state)) {
+    counts.set(questionId, (counts.get(questionId) ?? 0) + 1);
   }
-  return counts;
+  return ({ id }) => counts.get(id) ?? 0;
 }
 
-const countEarlierAnswers = lruMemoize(countAnswers);
+const bankLevels = lruMemoize(() => new Map(bank.map((one) => [one.id, levelOf(one)])));
 
-/** A function from a question's id to how often it was ever answered, resets included. */
-export function selectTimesAnswered({ records: { attempts: pages } }) {
-  const earlier = countEarlierAnswers(...pages.slice(0, -1));
-  const latest = countAnswers(...pages.slice(-1));
-  return (id) => (earlier.get(id) ?? 0) + (latest.get(id) ?? 0);
+/** A function from a question to how many levels it is from the pupil's. */
+export function selectLevelGap(state) {
+  const [resetId, resetAt] = [selectResetId(state), selectResetAt(state)];
+  const counted = selectAttempts(state).filter((attempt) =>
+    isSinceReset(attempt, attempt.answeredAt, resetId, resetAt),
+  );
+  const own = pupilLevels(counted, bankLevels());
+  return ({ id, type }) => Math.abs((bankLevels().get(id) ?? own[type]) - own[type]);
 }
 
 export const selectSessionHistory = createSelector(

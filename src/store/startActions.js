@@ -10,6 +10,7 @@ import { commit } from "./saving";
 import {
   selectDrill,
   selectLastLength,
+  selectLevelGap,
   selectMistakeRows,
   selectQuestions,
   selectQuestionsById,
@@ -45,11 +46,12 @@ export const startPractice =
     const pool = selectQuestions(state).filter((question) =>
       matchesKind(question, { type, source }),
     );
+    const pupil = { timesAnswered: selectTimesAnswered(state), levelGap: selectLevelGap(state) };
     const started = dispatch(
       startSession({
         mode: source,
         typeFilter: type,
-        questions: drawQuestions(pool, length, selectTimesAnswered(state)),
+        questions: drawQuestions(pool, length, pupil),
         notice: shortPoolNotice(pool.length, length),
       }),
     );

@@ -8,7 +8,7 @@ for (const type of ["Find scale", "Find map distance", "Find real distance"]) {
     await app.start(type, "5");
     await app.play([true, false, true, false, true]);
     await expect(app.text("3 / 5")).toBeVisible();
-    await expect(app.id("diagnosis")).toHaveCount(2);
+    await expect(app.id("retry-item")).toHaveCount(2);
     await app.text("Show working").first().click();
     await expect(app.id("step-5")).toBeVisible();
 

@@ -49,8 +49,8 @@ test("a wrong answer after help is simply wrong, and the summary gives both coun
   }
   await app.play([true, true, true]);
   await expect(app.text("3 / 5")).toBeVisible();
-  await expect(app.text("3On your own")).toBeVisible();
-  await expect(app.text("1With help")).toBeVisible();
+  await expect(app.text("60%Accuracy on your own")).toBeVisible();
+  await expect(app.text("1Right with help")).toBeVisible();
   await expect(app.id("retry-item")).toHaveCount(2);
   expect(await app.stored("mistakes")).toMatchObject([
     { wrongCount: 1 },

@@ -6,8 +6,8 @@ import { expectedAnswer, fraction, inCm, isEqual, over, toFloat } from "../suppo
 import { answerOf, bank } from "../support/records";
 
 const RELEASED = {
-  count: 192,
-  sha256: "db6f7410568dbfb77aa5b758539b80acae2f7bcd161e8d144889d46c8ef4b572",
+  count: 300,
+  sha256: "7751cd66b2a8125e0f9f52c03f14b1b7942ffe52c8a40571cf70fa4711c611a9",
 };
 const ROUNDING = [
   " Round to the nearest whole number.",
@@ -59,7 +59,12 @@ test.each(casesOf(bank))("%s is sound", (id, question) => {
 
   const needsKey = scaleGivenAs === "bar" || (scaleGivenAs === "words" && type !== "findScale");
   expect(Boolean(scaleKey)).toBe(needsKey);
-  if (scaleKey) expect(isEqual(scaleOf(scaleKey), fraction(scaleDenominator))).toBe(true);
+  if (scaleKey) {
+    // A real distance needs rounding only where N itself does not end.
+    const isWhole = !(type === "findReal" && isRounded(question));
+    expect(isEqual(scaleOf(scaleKey), fraction(scaleDenominator))).toBe(isWhole);
+    expect(Math.round(toFloat(scaleOf(scaleKey)))).toBe(scaleDenominator);
+  }
   expect(isEqual(scaleOf(question), fraction(scaleDenominator))).toBe(!isRounded(question));
   expect(mapCm(question)).toBeLessThanOrEqual(25);
 
@@ -88,6 +93,7 @@ test.each(TYPES)("%s is well stocked", (type) => {
   const count = (matches) => questions.filter(matches).length;
   expect(questions.length).toBeGreaterThanOrEqual(84);
   expect(count(({ picture }) => picture)).toBeGreaterThanOrEqual(12);
+  expect(count(isRounded)).toBeGreaterThanOrEqual(2);
   expect(count((question) => mapCm(question) < 1)).toBeGreaterThanOrEqual(2);
   expect(distinct(({ mapUnit, realUnit }) => [mapUnit, realUnit])).toBe(4);
   // A scale is answered after "1:", so Find scale never asks for a fraction.

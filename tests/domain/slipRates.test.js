@@ -130,7 +130,7 @@ test("at least 98% of simulated slips get the right step", () => {
   const own = all.filter(({ diagnosis, ownStep }) => stepOf(diagnosis) === ownStep);
   expect(right.length / all.length).toBeGreaterThanOrEqual(0.98);
   expect(`${right.length}, and ${own.length} strictly, of ${all.length}`).toMatchInlineSnapshot(
-    `"2280, and 2243 strictly, of 2291"`,
+    `"2502, and 2457 strictly, of 2527"`,
   );
 });
 
@@ -151,9 +151,9 @@ test("under 1% of random wrong answers are given a cause", () => {
   });
   expect(counts).toMatchInlineSnapshot(`
 [
-  "far: 36 of 6545",
-  "near: 11 of 6553",
-  "whole: 56 of 6598",
+  "far: 47 of 7444",
+  "near: 17 of 7442",
+  "whole: 64 of 7496",
 ]
 `);
 });

@@ -121,6 +121,29 @@ test("Back on the last verdict leads to the summary", async () => {
   expect(Alert.alert).not.toHaveBeenCalled();
 });
 
+test("quitting the extra question of a finished session leads to its summary", async () => {
+  await drillOwnQuestion();
+  await submit("15");
+  await tap("Try one like it");
+  await tap("Quit");
+  expect(screen.getByText("0 / 1")).toBeOnTheScreen();
+  expect(stored("sessions")).toMatchObject([{ length: 1, status: "completed" }]);
+});
+
+test.each([
+  ["a wrong answer whose advice holds it", "6", /Your answer: 6 km/],
+  ["a helped answer", "1.501", /With help/],
+])("the summary keeps the right answer inside the working, after %s", async (_, typed, said) => {
+  await drillOwnQuestion();
+  await tap("Help me");
+  await submit(typed);
+  await tap("Next");
+  expect(screen.getByTestId("retry-item")).toHaveTextContent(said);
+  expect(screen.getByTestId("retry-item")).not.toHaveTextContent(/1\.5/);
+  await tap("Show working");
+  expect(screen.getByText("Correct answer: 1.5 km")).toBeOnTheScreen();
+});
+
 test("a double tap skips no verdict, and a quick tap elsewhere counts", async () => {
   await drillOwnQuestion();
   type("answer-input", "15");

@@ -61,6 +61,23 @@ test.each([
   expect(screen.getByTestId("accuracy")).toHaveStyle({ color: tones[tone].color });
 });
 
+test("answers right with help are named as that, and bring no warning colour", async () => {
+  const records = history({ answers: 5 });
+  for (const attempt of records.attempts) {
+    Object.assign(attempt, { type: "findMap", correct: true, helped: true });
+  }
+  await openApp("/stats", records);
+  expect(screen.getByTestId("accuracy")).toHaveTextContent("0%");
+  expect(screen.getByTestId("accuracy")).toHaveStyle({ color: tones.primary.color });
+  for (const text of [
+    "Right with help",
+    "Accuracy on your own",
+    "0% · 5 answered: 0 right on your own, 5 with help",
+  ]) {
+    expect(screen.getByText(text)).toBeOnTheScreen();
+  }
+});
+
 test("a pool too short for the session is spoken", async () => {
   await openApp();
   await tap("My questions", "radio");

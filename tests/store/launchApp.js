@@ -37,7 +37,7 @@ export async function launchApp(storage) {
       await app.grade(isRight, isHelped);
       store.dispatch(moveOn());
     },
-    quit: () => app.run(abandonSession(app.drill().session?.id)),
+    quit: () => app.run(abandonSession()),
   };
   await app.run(launch());
   return app;

@@ -6,3 +6,8 @@ exports.seededRandom = (seed) => {
     return state / 2 ** 32;
   };
 };
+
+/** Makes the app's own draws repeatable, for the rest of a test file. */
+exports.seedMathRandom = (seed) => {
+  Math.random = exports.seededRandom(seed);
+};

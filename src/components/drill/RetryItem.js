@@ -1,6 +1,7 @@
 import { useState } from "react";
 import { View } from "react-native";
-import { promptOf, TYPE_NAMES } from "@/domain/questionTypes";
+import { formatQuantity } from "@/domain/format";
+import { promptOf, TYPE_NAMES, unitOfAnswer } from "@/domain/questionTypes";
 import { reviewAnswer } from "@/domain/teaching/review";
 import { layout } from "@/theme";
 import { AppText } from "../AppText";
@@ -8,13 +9,13 @@ import { Badge } from "../Badge";
 import { Card } from "../Card";
 import { Expander } from "../Expander";
 import { Prompt } from "../Prompt";
-import { AnswerReview } from "../working/AnswerReview";
-import { Working } from "../working/Working";
+import { AnswerLine } from "../working/AnswerReview";
+import { Explanation } from "../working/Explanation";
 
-/** A question of the session that was answered wrongly, or with help. */
+/** A wrong or helped answer. The right one stays folded away, so that a retry is not a copy. */
 export function RetryItem({ question, attempt, isDeleted }) {
-  const review = reviewAnswer(question, attempt.answeredValue, attempt.helpStep);
-  const [{ isOpen, lookCount }, setWorking] = useState({ isOpen: false, lookCount: 0 });
+  const { answeredValue, helpStep } = attempt;
+  const [isOpen, setIsOpen] = useState(false);
   return (
     <Card testID="retry-item">
       <View style={[layout.wrap, layout.spread]}>
@@ -26,19 +27,18 @@ export function RetryItem({ question, attempt, isDeleted }) {
       {isDeleted ? (
         <AppText variant="strong">{promptOf(null)}</AppText>
       ) : (
-        <Prompt question={question} />
+        <Prompt question={question} showsPicture={false} />
       )}
-      <AnswerReview
-        review={review}
-        onLook={() => setWorking({ isOpen: true, lookCount: lookCount + 1 })}
-      />
-      <Expander
-        subject="working"
-        isOpen={isOpen}
-        onToggle={(next) => setWorking({ isOpen: next, lookCount: 0 })}
-      >
-        <Working {...review} lookCount={lookCount} />
-      </Expander>
+      {!attempt.correct && (
+        <AnswerLine
+          label="Your answer"
+          value={formatQuantity(answeredValue, unitOfAnswer(question))}
+        />
+      )}
+      <Expander subject="working" isOpen={isOpen} onToggle={setIsOpen} />
+      {isOpen && (
+        <Explanation review={{ ...reviewAnswer(question, answeredValue, helpStep), given: null }} />
+      )}
     </Card>
   );
 }

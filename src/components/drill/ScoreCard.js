@@ -3,7 +3,7 @@ import { accuracyPercent, scoreOfSession, TARGET_PERCENT } from "@/domain/statis
 import { layout } from "@/theme";
 import { AppText } from "../AppText";
 import { Card } from "../Card";
-import { StatTiles } from "../StatTiles";
+import { accuracyTiles, StatTiles } from "../StatTiles";
 
 function moodOf(percent, helped) {
   if (percent === 100) return ["correct", "Every answer right. Well done!"];
@@ -15,23 +15,17 @@ function moodOf(percent, helped) {
 export function ScoreCard({ session, durationMs }) {
   const score = scoreOfSession(session);
   const { correct, helped, answered } = score;
-  const percent = accuracyPercent(score);
-  const [tone, encouragement] = moodOf(percent, helped);
+  const [tone, encouragement] = moodOf(accuracyPercent(score), helped);
   const isAllHelp = correct === 0 && helped > 0;
-  const counts = [
-    { label: "On your own", value: String(correct), tone },
-    { label: "With help", value: String(helped), tone: "primary" },
-  ];
   return (
     <Card>
       <AppText variant={isAllHelp ? "figure" : "score"} tone={tone} style={layout.centred}>
         {isAllHelp ? `${helped} right with help` : `${correct} / ${answered}`}
       </AppText>
       <AppText style={layout.centred}>{encouragement}</AppText>
-      {helped > 0 && <StatTiles tiles={counts} />}
       <StatTiles
         tiles={[
-          { label: "Accuracy", value: `${percent}%`, tone: isAllHelp ? "neutral" : tone },
+          ...accuracyTiles(score),
           { label: "Time taken", value: formatTimeTaken(durationMs), tone: "primary" },
         ]}
       />

@@ -1,6 +1,6 @@
 import { View } from "react-native";
 import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
-import { accuracyPercent, accuracyTone, TARGET_PERCENT } from "@/domain/statistics";
+import { accuracyPercent, accuracyTone, countsText, TARGET_PERCENT } from "@/domain/statistics";
 import { layout } from "@/theme";
 import { AppText, Heading } from "../AppText";
 import { Card } from "../Card";
@@ -8,15 +8,12 @@ import { Meter } from "../Meter";
 
 function TypeBar({ name, score }) {
   const percent = accuracyPercent(score);
-  const helped = score.helped > 0 ? ` · ${score.helped} more with help` : "";
   return (
     <View style={layout.tight}>
       <View style={[layout.wrap, layout.spread]}>
         <AppText variant="label">{name}</AppText>
         <AppText variant="hint">
-          {score.answered
-            ? `${percent}% · ${score.correct} of ${score.answered}${helped}`
-            : "not tried yet"}
+          {score.answered ? `${percent}% · ${countsText(score)}` : "not tried yet"}
         </AppText>
       </View>
       <Meter

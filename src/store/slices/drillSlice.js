@@ -22,8 +22,8 @@ const drillSlice = createSlice({
     nextQuestionShown(state) {
       state.index += 1;
     },
-    questionAdded(state, { payload: { session, question } }) {
-      state.session = session;
+    /** The session counts it only once it is answered, so a finished one stays finished. */
+    questionAdded(state, { payload: question }) {
       state.index += 1;
       state.questions.splice(state.index, 0, question);
     },
