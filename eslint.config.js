@@ -3,6 +3,7 @@ const globals = require("globals");
 
 // Each layer and the only other layers that it may import.
 const MAY_IMPORT = {
+  data: [],
   domain: [],
   theme: [],
   services: ["domain"],
@@ -18,6 +19,8 @@ const MISSING_IN_HERMES = [
   { object: "Map", property: "groupBy" },
   { object: "crypto", property: "randomUUID" },
 ];
+
+const COMPILER_SKIPS = ["todo", "invariant", "syntax", "hooks", "rule-suppression"];
 
 const banImports = (files, regex, message) => ({
   files,
@@ -50,6 +53,15 @@ module.exports = [
       "no-restricted-properties": [
         "error",
         ...MISSING_IN_HERMES.map((entry) => ({ ...entry, message: "Hermes lacks it." })),
+      ],
+      // The compiler memoises. These rules report the code that it would silently skip.
+      ...Object.fromEntries(COMPILER_SKIPS.map((rule) => [`react-hooks/${rule}`, "error"])),
+      "no-restricted-syntax": [
+        "error",
+        {
+          selector: "ImportSpecifier[imported.name=/^(memo|useMemo|useCallback)$/]",
+          message: "Leave memoising to the React Compiler.",
+        },
       ],
       "no-restricted-globals": ["error", "fetch", "XMLHttpRequest", "WebSocket"],
     },

@@ -4,6 +4,7 @@ const PORT = Number(process.env.PORT ?? 4173);
 
 module.exports = {
   testDir: "tests/browser",
+  globalSetup: "./tests/browser/nextRelease.js",
   fullyParallel: true,
   forbidOnly: true,
   reporter: "list",

@@ -1,9 +1,11 @@
 import { Stack } from "expo-router";
 import { Provider, useDispatch } from "react-redux";
 import { Frame } from "@/components/shell/Frame";
+import { InstallScreen } from "@/components/shell/InstallScreen";
 import { ProblemScreen } from "@/components/shell/ProblemScreen";
 import { StorageBanners } from "@/components/shell/StorageBanners";
 import { backToPractice } from "@/services/navigation.service";
+import { useInstallOffer } from "@/hooks/useInstallOffer";
 import { useStorage } from "@/hooks/useStorage";
 // Imported for its listener, which must be added before the router's own.
 import "@/services/browserBack.service";
@@ -41,8 +43,19 @@ export function ErrorBoundary({ retry }) {
 }
 
 function Screens() {
-  const storage = useStorage();
   const dispatch = useDispatch();
+  const install = useInstallOffer();
+  if (install.isOffered) return <InstallScreen onCarryOn={install.decline} />;
+  return (
+    <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError}>
+      {/* However a drill is left, the tabs come back, and its session cannot be carried on. */}
+      <Stack.Screen name="(tabs)" listeners={{ focus: () => dispatch(abandonSession()) }} />
+    </Stack>
+  );
+}
+
+function OnceLoaded() {
+  const storage = useStorage();
   if (storage.phase === "loading") return null;
   if (storage.phase === "unreadable") {
     return (
@@ -59,10 +72,7 @@ function Screens() {
   return (
     <>
       <StorageBanners storage={storage} />
-      <Stack screenOptions={SCREEN_OPTIONS} unstable_screenErrorBoundary={RenderError}>
-        {/* However a drill is left, the tabs come back, and its session cannot be carried on. */}
-        <Stack.Screen name="(tabs)" listeners={{ focus: () => dispatch(abandonSession()) }} />
-      </Stack>
+      <Screens />
     </>
   );
 }
@@ -71,7 +81,7 @@ export default function RootLayout() {
   return (
     <Provider store={appStore()}>
       <Frame>
-        <Screens />
+        <OnceLoaded />
       </Frame>
     </Provider>
   );

@@ -8,11 +8,23 @@ exports.startPage = (route, parts) => {
   const addToHead = (tag, fields) =>
     document.head.append(Object.assign(document.createElement(tag), fields));
 
+  async function keepOffline({ serviceWorker }) {
+    // Another app on the origin may have cleared the caches. A worker refills them only as it
+    // is installed, which a new address brings about.
+    const kept = await caches.match(`${folder}/icon-maskable.png`, { ignoreSearch: true });
+    const anew = serviceWorker.controller && !kept ? `?${Date.now()}` : "";
+    const registration = await serviceWorker.register(`${folder}/sw.js${anew}`);
+    await registration.update();
+  }
+  // It fails with no network, and on plain http, which has no worker. Either way the app runs.
+  const refresh = () => document.hidden || keepOffline(navigator).catch(() => {});
+
   function install() {
     addToHead("link", { rel: "manifest", href: `${folder}/manifest.json` });
     addToHead("link", { rel: "apple-touch-icon", href: `${folder}/icon-192.png` });
-    // A page on plain http has neither of these.
-    navigator.serviceWorker?.register(`${folder}/sw.js`);
+    refresh();
+    // A phone's tab stays open for weeks.
+    document.addEventListener("visibilitychange", refresh);
     // Firefox would put the question to the pupil. Other browsers decide by themselves.
     if (!navigator.userAgent.includes("Firefox")) navigator.storage?.persist?.();
   }

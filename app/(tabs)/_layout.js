@@ -1,60 +1,38 @@
-import { Navigator, TabRouter } from "expo-router";
-import { useState } from "react";
+import { TabSlot, useTabsWithTriggers } from "expo-router/ui";
 import { useSelector } from "react-redux";
 import { BottomTabs } from "@/components/shell/BottomTabs";
-import { TabScene, TabScenes } from "@/components/shell/TabScenes";
 import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
 import { selectOpenMistakeCount } from "@/store/selectors";
+import { layout } from "@/theme";
 
 // Android's Back leads to Practice.
-const ROUTER_OPTIONS = { backBehavior: "initialRoute" };
+export const unstable_settings = { anchor: "practice" };
 
-function MainTabBar({ selected, onSelect }) {
-  const openMistakes = useSelector(selectOpenMistakeCount);
+const TABS = [
+  { name: "convert", title: "Convert", icon: "calculator" },
+  { name: "practice", title: "Practice", icon: "school" },
+  { name: "mistakes", title: "Mistakes", icon: "book" },
+  { name: "stats", title: "Stats", icon: "stats-chart" },
+  { name: "more", title: "More", icon: "ellipsis-horizontal-circle" },
+];
+
+const TRIGGERS = TABS.map(({ name }) => ({ type: "internal", name, href: `/${name}` }));
+
+function MainTabBar(props) {
+  const mistakes = useSelector(selectOpenMistakeCount);
   if (useIsKeyboardOpen()) return null;
-  return (
-    <BottomTabs
-      selected={selected}
-      onSelect={onSelect}
-      tabs={[
-        { name: "convert", title: "Convert", icon: "calculator" },
-        { name: "practice", title: "Practice", icon: "school" },
-        { name: "mistakes", title: "Mistakes", icon: "book", count: openMistakes },
-        { name: "stats", title: "Stats", icon: "stats-chart" },
-        { name: "more", title: "More", icon: "ellipsis-horizontal-circle" },
-      ]}
-    />
-  );
+  return <BottomTabs {...props} tabs={TABS} counts={{ mistakes }} />;
 }
 
-/** A tab is drawn at its first visit, and then kept. */
-function VisitedTabs() {
-  const { state, descriptors, navigation, NavigationContent } = Navigator.useContext();
-  const selected = state.routes[state.index].name;
-  const [visited, setVisited] = useState([selected]);
-  if (!visited.includes(selected)) setVisited([...visited, selected]);
-
+export default function TabsLayout() {
+  const { state, navigation, NavigationContent } = useTabsWithTriggers({
+    triggers: TRIGGERS,
+    backBehavior: "initialRoute",
+  });
   return (
     <NavigationContent>
-      <TabScenes>
-        {state.routes
-          .filter(({ name }) => visited.includes(name))
-          .map(({ key, name }) => (
-            <TabScene key={key} isShown={name === selected}>
-              {descriptors[key].render()}
-            </TabScene>
-          ))}
-      </TabScenes>
-      <MainTabBar selected={selected} onSelect={navigation.navigate} />
+      <TabSlot style={layout.fill} />
+      <MainTabBar selected={state.routes[state.index].name} onSelect={navigation.navigate} />
     </NavigationContent>
-  );
-}
-
-// The router's ready-made Tabs draws a frame, a header and an animation that this app has no use for.
-export default function TabsLayout() {
-  return (
-    <Navigator router={TabRouter} initialRouteName="practice" routerOptions={ROUTER_OPTIONS}>
-      <VisitedTabs />
-    </Navigator>
   );
 }

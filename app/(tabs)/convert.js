@@ -2,15 +2,14 @@ import { useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Card } from "@/components/Card";
 import { Segments } from "@/components/Choices";
-import { PinnedResult } from "@/components/convert/PinnedResult";
-import { ConversionCard } from "@/components/convert/ConversionCard";
-import { ErrorLine } from "@/components/ErrorLine";
+import { ConversionResult } from "@/components/convert/ConversionResult";
+import { Expander } from "@/components/Expander";
 import { TitleBar } from "@/components/TitleBar";
 import { DistanceField, NumberField } from "@/components/NumberField";
 import { Body, Screen } from "@/components/Screen";
+import { Steps } from "@/components/working/Steps";
+import { meaningOf } from "@/domain/teaching/wording";
 import { useBarConverter, useNumericConverter } from "@/hooks/useConverter";
-import { useIsKeyboardOpen } from "@/hooks/useIsKeyboardOpen";
-import { layout } from "@/theme";
 
 const MODES = { numeric: "Numeric scale", bar: "Bar scale" };
 const DISTANCES = { map: "Map distance", real: "Real distance" };
@@ -30,16 +29,18 @@ function KnownDistance({ known, setKnown, field, label, showLabel }) {
   );
 }
 
-function NumericFields({ scale, distance }) {
+function NumericFields({ scale, distance, result }) {
   return (
     <Card>
       <NumberField testID="scale-input" label="Scale" field={scale} />
       <KnownDistance {...distance} label="The distance you know" />
+      <ConversionResult result={result} />
     </Card>
   );
 }
 
-function BarFields({ segment, real, distance, error }) {
+/** The result sits between the two parts, so that it fits above a keyboard with either. */
+function BarFields({ segment, real, distance, error, result }) {
   return (
     <Card>
       <AppText variant="hint">
@@ -47,7 +48,7 @@ function BarFields({ segment, real, distance, error }) {
       </AppText>
       <DistanceField testID="segment-input" label="Bar segment length" field={segment} />
       <DistanceField testID="represents-input" label="Real distance it stands for" field={real} />
-      <ErrorLine message={error} />
+      <ConversionResult result={result} error={error} />
       <KnownDistance {...distance} showLabel label="A distance you know (optional)" />
     </Card>
   );
@@ -56,7 +57,6 @@ function BarFields({ segment, real, distance, error }) {
 export default function ConvertScreen() {
   const [mode, setMode] = useState("numeric");
   const [showsSteps, setShowsSteps] = useState(false);
-  const isKeyboardOpen = useIsKeyboardOpen();
   const numeric = useNumericConverter();
   const bar = useBarConverter();
   const { result } = mode === "numeric" ? numeric : bar;
@@ -64,18 +64,18 @@ export default function ConvertScreen() {
   return (
     <Screen>
       <TitleBar title="Convert" />
-      <Body>
+      <Body hasFields>
         <Segments label="Kind of scale" options={MODES} value={mode} onChange={setMode} />
         {mode === "numeric" ? <NumericFields {...numeric} /> : <BarFields {...bar} />}
-        {result ? (
-          <ConversionCard {...result} showsSteps={showsSteps} onToggleSteps={setShowsSteps} />
-        ) : (
-          <AppText variant="hint" style={layout.centred}>
-            The result appears here as you type.
-          </AppText>
+        {result && (
+          <Card>
+            <Expander subject="steps" isOpen={showsSteps} onToggle={setShowsSteps}>
+              <AppText>{meaningOf(result.solution)}</AppText>
+              <Steps solution={result.solution} />
+            </Expander>
+          </Card>
         )}
       </Body>
-      {isKeyboardOpen && result && <PinnedResult solution={result.solution} />}
     </Screen>
   );
 }

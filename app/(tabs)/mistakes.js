@@ -1,12 +1,11 @@
-import { useCallback } from "react";
 import { Button } from "@/components/Button";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { TitleBar } from "@/components/TitleBar";
-import { MistakeCard } from "@/components/mistakes/MistakeCard";
+import { MistakeRow } from "@/components/mistakes/MistakeRow";
 import { MistakeFilters } from "@/components/mistakes/MistakeFilters";
 import { Body, Footer, ListBody, Screen } from "@/components/Screen";
-import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useMistakeFilter } from "@/hooks/useMistakeFilter";
 import { useStartDrill } from "@/hooks/useStartDrill";
 import { removeMistake } from "@/store/recordActions";
@@ -43,16 +42,16 @@ function MistakeList({ rows }) {
   const { filter, setFilter, shown, listKey } = useMistakeFilter(rows);
   const remove = useConfirmedAction(removeMistake, REMOVE_DIALOG);
   const start = useStartDrill();
-  const tryAlike = useCallback((question) => start(startAlike(question)), [start]);
+  const tryAlike = (question) => start(startAlike(question));
 
   return (
     <>
       <ListBody
         key={listKey}
         data={shown}
-        shortestRow={240}
+        initialNumToRender={7}
         keyExtractor={idOfRow}
-        renderItem={({ item }) => <MistakeCard {...item} onRemove={remove} onTryAlike={tryAlike} />}
+        renderItem={({ item }) => <MistakeRow {...item} onRemove={remove} onTryAlike={tryAlike} />}
         ListHeaderComponentStyle={null}
         ListHeaderComponent={
           <MistakeFilters filter={filter} onChange={setFilter} matchCount={shown.length} />

@@ -1,20 +1,30 @@
 import { router } from "expo-router";
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { AppText } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { Segments } from "@/components/Choices";
 import { TitleBar } from "@/components/TitleBar";
 import { TypeCards } from "@/components/practice/TypeCards";
 import { Body, Footer, Screen } from "@/components/Screen";
+import { Banner } from "@/components/shell/Banner";
 import { SpokenLine } from "@/components/SpokenLine";
 import { pluralise } from "@/domain/format";
 import { matchesKind, SOURCE_NAMES, TYPE_NAMES } from "@/domain/questionTypes";
 import { SESSION_LENGTHS } from "@/domain/session";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
 import { useStartDrill } from "@/hooks/useStartDrill";
-import { selectLastLength, selectQuestions, selectTally } from "@/store/selectors";
+import { isSafariTab } from "@/services/safariTab.service";
+import {
+  selectHasRecords,
+  selectLastLength,
+  selectQuestions,
+  selectTally,
+} from "@/store/selectors";
 import { startPractice } from "@/store/startActions";
 import { layout } from "@/theme";
+
+const AT_RISK =
+  "Safari erases these records after a week away; Add to Home Screen starts empty, but keeps new ones.";
 
 const countOf = (questions, kind) =>
   questions.filter((question) => matchesKind(question, kind)).length;
@@ -38,11 +48,12 @@ export default function PracticeScreen() {
   const questions = useFocusedSelector(selectQuestions);
   const tally = useFocusedSelector(selectTally);
   const lastLength = useFocusedSelector(selectLastLength);
+  const hasRecords = useFocusedSelector(selectHasRecords);
   const [type, setType] = useState("mixed");
   const [source, setSource] = useState("bank");
   const [length, setLength] = useState(lastLength);
   const start = useStartDrill();
-  const bankCounts = useMemo(() => bankCountsOf(questions), [questions]);
+  const bankCounts = bankCountsOf(questions);
   const poolSize = countOf(questions, { type, source });
 
   return (
@@ -55,6 +66,7 @@ export default function PracticeScreen() {
           onPress={() => router.navigate("/how-scale-works")}
         />
       </TitleBar>
+      {isSafariTab && hasRecords && <Banner tone="warning" message={AT_RISK} />}
       <Body>
         <TypeCards value={type} onChange={setType} bankCounts={bankCounts} tally={tally} />
         <Segments

@@ -19,7 +19,7 @@ export default function SummaryScreen() {
       <TitleBar title="Session summary" />
       <ListBody
         data={retryItems}
-        shortestRow={260}
+        initialNumToRender={3}
         renderItem={({ item }) => <RetryItem {...item} />}
         ListHeaderComponent={
           <View style={layout.stack}>

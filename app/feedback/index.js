@@ -1,14 +1,14 @@
 import { router } from "expo-router";
 import { View } from "react-native";
 import { useSelector } from "react-redux";
-import { Announced } from "@/components/Announced";
-import { AppText, Heading } from "@/components/AppText";
+import { Heading } from "@/components/AppText";
 import { Button } from "@/components/Button";
 import { EmptyNotice } from "@/components/EmptyNotice";
 import { FeedbackCard } from "@/components/feedback/FeedbackCard";
 import { FeedbackForm } from "@/components/feedback/FeedbackForm";
 import { TitleBar } from "@/components/TitleBar";
-import { Footer, ListBody, Screen } from "@/components/Screen";
+import { ListBody, Screen } from "@/components/Screen";
+import { Banner } from "@/components/shell/Banner";
 import { goBackOr } from "@/services/navigation.service";
 import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFeedbackForm } from "@/hooks/useFeedbackForm";
@@ -35,11 +35,13 @@ export default function FeedbackScreen() {
 
   return (
     <Screen>
-      <TitleBar title="Feedback" onBack={() => goBackOr("/more")} />
+      <TitleBar title="Feedback" onBack={() => goBackOr("/more")}>
+        <Button title="Save" onPress={form.save} />
+      </TitleBar>
+      {wasJustSaved && <Banner tone="correct" message={SAVED_MESSAGE} />}
       <ListBody
         data={rows}
-        // The form above takes half of the screen.
-        shortestRow={300}
+        initialNumToRender={3}
         keyExtractor={({ entry }) => entry.id}
         renderItem={({ item }) => (
           <FeedbackCard {...item} onShare={openShareSheet} onDelete={remove} />
@@ -58,16 +60,6 @@ export default function FeedbackScreen() {
           />
         }
       />
-      <Footer>
-        {wasJustSaved && (
-          <Announced message={SAVED_MESSAGE}>
-            <AppText variant="label" tone="correct" style={layout.centred}>
-              {SAVED_MESSAGE}
-            </AppText>
-          </Announced>
-        )}
-        <Button title="Save" onPress={form.save} />
-      </Footer>
     </Screen>
   );
 }

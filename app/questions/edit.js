@@ -2,10 +2,9 @@ import { useLocalSearchParams } from "expo-router";
 import { Button } from "@/components/Button";
 import { Card } from "@/components/Card";
 import { Segments } from "@/components/Choices";
-import { ErrorLine } from "@/components/ErrorLine";
 import { BothDistances, ScaleAndDistance } from "@/components/questions/GivenFields";
 import { QuestionPreview } from "@/components/questions/QuestionPreview";
-import { Body, Footer, Screen } from "@/components/Screen";
+import { Body, Screen } from "@/components/Screen";
 import { TextField } from "@/components/TextField";
 import { TitleBar } from "@/components/TitleBar";
 import { DRILL_TYPES, TYPE_NAMES } from "@/domain/questionTypes";
@@ -26,8 +25,10 @@ export default function QuestionEditorScreen() {
       <TitleBar
         title={form.isNew ? "New question" : "Edit question"}
         onBack={() => goBackOr("/questions")}
-      />
-      <Body>
+      >
+        <Button title="Save" onPress={form.save} />
+      </TitleBar>
+      <Body hasFields>
         <Card>
           <Segments
             showLabel
@@ -59,10 +60,6 @@ export default function QuestionEditorScreen() {
           />
         </Card>
       </Body>
-      <Footer>
-        <ErrorLine message={form.error} />
-        <Button title="Save" onPress={form.save} />
-      </Footer>
     </Screen>
   );
 }

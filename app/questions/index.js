@@ -5,8 +5,8 @@ import { TitleBar } from "@/components/TitleBar";
 import { CustomQuestionCard } from "@/components/questions/CustomQuestionCard";
 import { Footer, ListBody, Screen } from "@/components/Screen";
 import { goBackOr } from "@/services/navigation.service";
-import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { useFocusedSelector } from "@/hooks/useFocusedSelector";
+import { useConfirmedAction } from "@/hooks/useConfirmedAction";
 import { deleteCustomQuestion } from "@/store/recordActions";
 import { selectNewestCustomQuestions } from "@/store/selectors";
 
@@ -28,7 +28,7 @@ export default function QuestionsScreen() {
         // A new question is the first row, and starts the list again at its top.
         key={questions[0]?.id}
         data={questions}
-        shortestRow={160}
+        initialNumToRender={5}
         renderItem={({ item }) => (
           <CustomQuestionCard question={item} onEdit={edit} onDelete={remove} />
         )}

@@ -7,6 +7,7 @@ import { Button } from "./Button";
 import { ButtonRow } from "./ButtonRow";
 import { TintedBox } from "./Card";
 import { Segments } from "./Choices";
+import { SpokenLine } from "./SpokenLine";
 import { TextField } from "./TextField";
 
 function Readings({ message, choices, onChoose }) {
@@ -43,13 +44,12 @@ export function NumberField({ field, children, ...props }) {
       prefix={unit ? null : "1:"}
       suffix={unit}
       error={error}
-      hint={readAs && `Read as ${readAs}`}
-      isHintSpoken
       inputMode="decimal"
       returnKeyType="done"
       autoCorrect={false}
       style={styles.number}
     >
+      {readAs && <SpokenLine followsTyping variant="hint">{`Read as ${readAs}`}</SpokenLine>}
       {offer && <Readings {...offer} onChoose={choose} />}
       {children}
     </TextField>

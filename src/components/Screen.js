@@ -1,5 +1,6 @@
-import { Dimensions, FlatList, ScrollView, StyleSheet, View } from "react-native";
-import { colors, layout, sizes, space } from "@/theme";
+import { FlatList, ScrollView, StyleSheet, View } from "react-native";
+import { colors, layout, space } from "@/theme";
+import { roomForKeyboard } from "./focus/device";
 import { Pane, usePane } from "./focus/pane";
 
 export function Screen({ children }) {
@@ -7,13 +8,13 @@ export function Screen({ children }) {
 }
 
 // Without "handled", the first tap with the keyboard open would only close the keyboard.
-export function Body(props) {
+export function Body({ hasFields, ...props }) {
   const [pane, scrollerProps] = usePane();
   return (
     <Pane value={pane}>
       <ScrollView
         keyboardShouldPersistTaps="handled"
-        contentContainerStyle={[styles.content, layout.stack]}
+        contentContainerStyle={[styles.content, layout.stack, hasFields && roomForKeyboard]}
         {...scrollerProps}
         {...props}
       />
@@ -24,22 +25,16 @@ export function Body(props) {
 // A list measures its rows to know which to draw, and would miss a flex gap.
 const RowGap = () => <View style={styles.rowGap} />;
 
-/** shortestRow is a row's least height. With it the first draw fills the screen, and no more. */
-export function ListBody({ shortestRow, ...props }) {
+/** Give it an initialNumToRender that fills a phone's screen, and no more. */
+export function ListBody(props) {
   const [pane, scrollerProps] = usePane();
-  const screenful = Math.max(
-    1,
-    Math.ceil((Dimensions.get("window").height - sizes.bars) / shortestRow),
-  );
   return (
     <Pane value={pane}>
       <FlatList
         keyboardShouldPersistTaps="handled"
         contentContainerStyle={styles.content}
         ItemSeparatorComponent={RowGap}
-        initialNumToRender={screenful}
-        // Small batches, so that drawing ahead of the scroll never holds up a tap.
-        maxToRenderPerBatch={Math.ceil(screenful / 3)}
+        maxToRenderPerBatch={3}
         windowSize={5}
         ListHeaderComponentStyle={styles.listHeader}
         {...scrollerProps}
@@ -60,7 +55,7 @@ export function Footer({ children }) {
 const styles = StyleSheet.create({
   screen: { flex: 1, backgroundColor: colors.page },
   content: { ...layout.column, padding: space.lg },
-  rowGap: { height: space.md },
+  rowGap: { height: space.sm },
   listHeader: { paddingBottom: space.md },
   footer: { backgroundColor: colors.card, borderTopWidth: 1, borderTopColor: colors.line },
   footerContent: {

@@ -4,7 +4,7 @@ import { colors, layout, radius, sizes, space, tones, typography } from "@/theme
 import { AppText } from "./AppText";
 import { ErrorLine } from "./ErrorLine";
 import { useKeptInView } from "./focus/pane";
-import { SpokenLine } from "./SpokenLine";
+import { useFieldGuard } from "./presses/guards";
 
 function Affix({ text }) {
   if (!text) return null;
@@ -24,20 +24,19 @@ export function TextField({
   prefix,
   suffix,
   hint,
-  isHintSpoken,
   error,
   onBlur,
   style,
   ...props
 }) {
   const [isFocused, setIsFocused] = useState(false);
-  const keptInView = useKeptInView(isFocused, props.multiline);
-  const Hint = isHintSpoken ? SpokenLine : AppText;
+  const keptInView = useKeptInView(isFocused, Boolean(above) || props.multiline);
+  const guarded = useFieldGuard();
   return (
     <View {...keptInView} style={layout.tight}>
       {above}
       <AppText variant={labelVariant}>{label}</AppText>
-      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid]}>
+      <View style={[styles.box, isFocused && styles.focused, error && styles.invalid, guarded]}>
         <Affix text={prefix} />
         <TextInput
           {...props}
@@ -56,7 +55,7 @@ export function TextField({
         <Affix text={suffix} />
       </View>
       <ErrorLine message={error} />
-      {hint && <Hint variant="hint">{hint}</Hint>}
+      {hint && <AppText variant="hint">{hint}</AppText>}
       {children}
     </View>
   );

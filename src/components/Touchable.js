@@ -1,10 +1,12 @@
+import { useId } from "react";
 import { Pressable, StyleSheet } from "react-native";
 import { effects, sizes } from "@/theme";
-import { useAcceptsPress } from "./presses/PressGuard";
+import { acceptsPress } from "./presses/doubleTap";
 
 /** Every control is built on this: a role, a thumb-sized target, a pressed look, no double taps. */
 export function Touchable({ role = "button", style, onPress, ...props }) {
-  const acceptsPress = useAcceptsPress();
+  const id = useId();
+  const staysPut = role !== "button" || "aria-expanded" in props;
   // A browser presses only buttons on Space.
   const pressOnSpace = (event) => {
     if (event.key !== " " || role === "button") return;
@@ -15,7 +17,7 @@ export function Touchable({ role = "button", style, onPress, ...props }) {
     <Pressable
       {...props}
       role={role}
-      onPress={(event) => acceptsPress(event) && onPress()}
+      onPress={(event) => acceptsPress(event, id, staysPut) && onPress()}
       onKeyDown={pressOnSpace}
       style={({ pressed }) => [styles.target, style, pressed && styles.pressed]}
     />

@@ -104,8 +104,3 @@ const givensOf = ({ type, scaleDenominator, scaleKey, mapValue, mapUnit, realVal
   ]);
 
 export const changesTheGivens = (before, after) => givensOf(before) !== givensOf(after);
-
-export function changesTheAnswer(before, after) {
-  const [old, edited] = [solve(before), solve(after)];
-  return before.type !== after.type || old.unit !== edited.unit || !old.exact.eq(edited.exact);
-}

@@ -11,23 +11,46 @@ const rankedBy = (items, ranksOf) =>
     .sort((a, b) => a.ranks.reduce((order, rank, place) => order || rank - b.ranks[place], 0))
     .map(({ item }) => item);
 
-export const shuffled = (items) => rankedBy(items, () => [Math.random()]);
+export function shuffled(items) {
+  const left = [...items];
+  return items.map(() => left.splice(Math.floor(Math.random() * left.length), 1)[0]);
+}
+
+function leastAnswered(questions, timesAnswered) {
+  const fewest = Math.min(...questions.map(timesAnswered));
+  return questions.filter((question) => timesAnswered(question) === fewest);
+}
+
+/** It stops at the first that will do, since a level takes time to work out. */
+const nearest = (questions, levelGap, gap = 0) =>
+  questions.find((question) => levelGap(question) === gap) ?? nearest(questions, levelGap, gap + 1);
 
 /**
  * The least-answered questions, then those nearest the pupil's level, with the types in turn.
  * `timesAnswered` and `levelGap` each take a question.
  */
 export function drawQuestions(pool, length, { timesAnswered, levelGap }) {
-  const ranked = rankedBy(pool, (one) => [timesAnswered(one), levelGap(one), Math.random()]);
-  const isDue = (question) => timesAnswered(question) === timesAnswered(ranked[0]);
-  // The type with most left leads, so that none runs out early and has to repeat.
-  const turns = rankedBy(
-    DRILL_TYPES.map((type) => ranked.filter((question) => question.type === type)),
-    (queue) => [-queue.filter(isDue).length, Math.random()],
-  ).flatMap((queue) => queue.map((question, turn) => ({ question, turn })));
-  const drawn = rankedBy(turns, ({ question, turn }) => [turn > 0, timesAnswered(question), turn])
-    .slice(0, length)
-    .map(({ question }) => question);
+  const queues = shuffled(DRILL_TYPES).map((type) => ({
+    left: shuffled(pool.filter((question) => question.type === type)),
+    turns: 0,
+  }));
+  const drawn = [];
+  while (drawn.length < Math.min(length, pool.length)) {
+    const offers = queues
+      .filter(({ left }) => left.length > 0)
+      .map((queue) => ({ queue, due: leastAnswered(queue.left, timesAnswered) }));
+    // Of equal types, the one with most left leads, so that none runs out early and has to repeat.
+    const [{ queue, due }] = rankedBy(offers, ({ queue: { turns }, due }) => [
+      turns > 0,
+      timesAnswered(due[0]),
+      turns,
+      -due.length,
+    ]);
+    const question = nearest(due, levelGap);
+    drawn.push(question);
+    queue.left.splice(queue.left.indexOf(question), 1);
+    queue.turns += 1;
+  }
   // Using a scale comes before finding one.
   return rankedBy(drawn, (one) => [levelOf(one), one.type === "findScale", difficultyOf(one)]);
 }

@@ -1,5 +1,4 @@
 // How hard a question is, and how far a pupil has come. Neither is stored or shown.
-import { DRILL_TYPES } from "./questionTypes";
 import { isEarned } from "./session";
 import { workedPieces } from "./work/pieces";
 import { planWork } from "./work/plan";
@@ -10,6 +9,7 @@ const RIGHT_TO_RISE = 3;
 const WRONG_TO_FALL = 2;
 
 export const TOP_LEVEL = LEVEL_STARTS.length;
+export const ANSWERS_FOR_LEVEL = 20;
 
 const sizeOf = ({ dividend, divisor }) => dividend.toNumber() / divisor.toNumber();
 
@@ -33,25 +33,19 @@ export function levelOf(question) {
   return LEVEL_STARTS.filter((start) => difficulty >= start).length;
 }
 
-const arrivedAt = (level) => ({ level, right: 0, wrong: 0 });
+/** How many levels a question is above the pupil's. A custom or deleted one is never any. */
+export const levelsAbove = (question, level) =>
+  question?.source === "bank" ? levelOf(question) - level : 0;
 
-/**
- * The pupil's level in each type after these attempts, oldest first. `bankLevels` maps an id
- * to its level. Any other question counts as at the pupil's own.
- */
-export function pupilLevels(attempts, bankLevels) {
-  const runs = new Map(DRILL_TYPES.map((type) => [type, arrivedAt(0)]));
+/** The pupil's level after these attempts at one type, oldest first. */
+export function pupilLevel(attempts, questionsById) {
+  let [level, right, wrong] = [0, 0, 0];
   for (const attempt of attempts) {
-    const run = runs.get(attempt.type);
-    if (!run) continue;
-    const gap = (bankLevels.get(attempt.questionId) ?? run.level) - run.level;
-    run.right = isEarned(attempt) ? run.right + (gap >= 0 ? 1 : 0) : 0;
-    run.wrong = attempt.correct ? 0 : run.wrong + (gap <= 0 ? 1 : 0);
-    if (run.right === RIGHT_TO_RISE && run.level < TOP_LEVEL) {
-      runs.set(attempt.type, arrivedAt(run.level + 1));
-    } else if (run.wrong === WRONG_TO_FALL && run.level > 0) {
-      runs.set(attempt.type, arrivedAt(run.level - 1));
-    }
+    const above = levelsAbove(questionsById.get(attempt.questionId), level);
+    right = isEarned(attempt) ? right + (above >= 0 ? 1 : 0) : 0;
+    wrong = attempt.correct ? 0 : wrong + (above <= 0 ? 1 : 0);
+    if (right === RIGHT_TO_RISE) [level, right] = [Math.min(level + 1, TOP_LEVEL), 0];
+    if (wrong === WRONG_TO_FALL) [level, wrong] = [Math.max(level - 1, 0), 0];
   }
-  return Object.fromEntries(DRILL_TYPES.map((type) => [type, runs.get(type).level]));
+  return level;
 }

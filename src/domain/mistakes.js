@@ -36,15 +36,21 @@ export function mistakeAfter(mistakes, attempt) {
   };
 }
 
-/** The last wrong answer belongs to the old numbers. A run belongs to the old answer. */
-export const mistakeAfterEdit = (mistake, hasNewAnswer) => ({
+/** The last wrong answer, and any run of right ones, belong to the old numbers. */
+export const mistakeAfterEdit = (mistake) => ({
   ...mistake,
   questionChanged: true,
-  ...(hasNewAnswer && { consecutiveCorrect: 0, status: "open" }),
+  consecutiveCorrect: 0,
+  status: "open",
 });
 
-export const missedSince = (rows, order) =>
-  rows.filter(({ mistake }) => mistake.order > order && mistake.consecutiveCorrect === 0);
+const isOpen = ({ mistake }) => mistake.status === "open";
+
+/** The rows whose mistake has been opened or reopened since the earlier ones. */
+export function openedSince(earlier, rows) {
+  const wereOpen = new Set(earlier.filter(isOpen).map(({ question }) => question.id));
+  return rows.filter((row) => isOpen(row) && !wereOpen.has(row.question.id));
+}
 
 export const newestMistakeFirst = (a, b) =>
   (b.order ?? 0) - (a.order ?? 0) || Date.parse(b.lastAttemptAt) - Date.parse(a.lastAttemptAt);

@@ -1,18 +1,17 @@
 import { useEffect, useRef, useState } from "react";
 import { formatForTyping } from "@/domain/format";
+import { TYPING_PAUSE_MS } from "@/domain/limits";
 import { readNumber } from "@/domain/typing/readNumber";
 import { deviceDecimalMark } from "@/services/locale.service";
 
-const TYPING_PAUSE_MS = 1500;
+const textOf = (value) => (value ? formatForTyping(value, deviceDecimalMark()) : "");
 
 /**
  * The state of a NumberField. Half-typed text shows no error until demand() is called.
  * A live field has no button to call it, so a pause or leaving the field counts instead.
  */
 export function useNumberField({ unit = null, limits, isLive = false, initialValue }) {
-  const [text, setText] = useState(() =>
-    initialValue ? formatForTyping(initialValue, deviceDecimalMark()) : "",
-  );
+  const [text, setText] = useState(() => textOf(initialValue));
   const inputRef = useRef(null);
   const [isFinished, setIsFinished] = useState(false);
   const reading = readNumber(text, { unit, limits, getDecimalMark: deviceDecimalMark });
@@ -41,6 +40,7 @@ export function useNumberField({ unit = null, limits, isLive = false, initialVal
       setText(typed);
       setIsFinished(false);
     },
+    setValue: (value) => setText(textOf(value)),
     onBlur: () => isLive && isAwaitingMore && setIsFinished(true),
     demand: () => setIsFinished(true),
     withdrawDemand: () => setIsFinished(false),

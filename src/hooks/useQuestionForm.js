@@ -1,5 +1,6 @@
 import { useRef, useState } from "react";
 import { useSelector } from "react-redux";
+import { deriveScale } from "@/domain/converter";
 import { composeFromScale, composeQuestion } from "@/domain/customQuestion";
 import { lengthError, MAX_NOTE_LENGTH } from "@/domain/limits";
 import { goBackOr } from "@/services/navigation.service";
@@ -71,6 +72,13 @@ export function useQuestionForm(questionId) {
   const inUse = fieldsInUse(choices, fields);
   const unread = inUse.find(({ value }) => !value);
   const composed = unread ? {} : compose(choices, fields);
+  const key = inUse.includes(keyReal) && distancesOf(keyMap, keyReal);
+  const { solution: keyScale, error: keyError } = key ? deriveScale(key) : {};
+  // A fault between numbers shows on the last field of those that cause it.
+  const fault = keyError ?? composed.error;
+  const faulty = keyError ? keyReal : inUse[inUse.length - 1];
+  const marked = (field) =>
+    fault && hasTriedSaving && field === faulty ? { ...field, error: fault } : field;
   const noteError = lengthError(note, MAX_NOTE_LENGTH);
 
   const typed = Object.values(fields).map(({ text, unit }) => [text, unit]);
@@ -87,17 +95,27 @@ export function useQuestionForm(questionId) {
   return {
     isNew: !initial.source,
     choices,
-    choose: (choice) => setChosen({ ...chosen, ...choice }),
-    fields,
+    /** The fields out of sight take what the question now says, in case this brings them back. */
+    choose(choice) {
+      const { mapValue, realValue, scaleDenominator } = composed.fields ?? {};
+      for (const [field, value] of [
+        [map, mapValue],
+        [real, realValue],
+        [scale, scaleDenominator],
+      ]) {
+        if (value && !inUse.includes(field)) field.setValue(value);
+      }
+      setChosen({ ...chosen, ...choice });
+    },
+    fields: { ...fields, map: marked(map), real: marked(real), keyReal: marked(keyReal) },
     note: { value: note, onChangeText: setNote, error: noteError, ref: noteRef },
-    composed,
-    error: hasTriedSaving ? composed.error : null,
+    composed: { derived: keyScale, ...composed },
     /** Saves, or takes the focus to the first field that needs mending. */
     save() {
       inUse.forEach((field) => field.demand());
       setHasTriedSaving(true);
-      if (unread) unread.focus();
-      else if (composed.error) inUse[inUse.length - 1].focus();
+      if (fault) faulty.focus();
+      else if (unread) unread.focus();
       else if (noteError) noteRef.current.focus();
       else submit(saveQuestion(initial.id, { ...composed.fields, note: note.trim() || undefined }));
     },

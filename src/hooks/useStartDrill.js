@@ -1,15 +1,11 @@
 import { router } from "expo-router";
-import { useCallback } from "react";
 import { useDispatch } from "react-redux";
 
 /** Dispatches a start action, and opens the drill only if that began a session. */
-export function useStartDrill(open = router.push) {
+export function useStartDrill(how = "push") {
   const dispatch = useDispatch();
-  return useCallback(
-    (startAction) => {
-      const hasBegun = dispatch(startAction);
-      if (hasBegun) open("/drill");
-    },
-    [dispatch, open],
-  );
+  return (startAction) => {
+    const hasBegun = dispatch(startAction);
+    if (hasBegun) router[how]("/drill");
+  };
 }

@@ -1,4 +1,4 @@
-import { useCallback, useEffect, useRef } from "react";
+import { useEffect, useRef } from "react";
 import { AppState } from "react-native";
 
 const elapsed = ({ bankedMs, runningSince }) =>
@@ -20,5 +20,5 @@ export function useStopwatch() {
     return () => listener.remove();
   }, []);
 
-  return useCallback(() => elapsed(watch.current), []);
+  return () => elapsed(watch.current);
 }

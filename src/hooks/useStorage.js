@@ -3,7 +3,7 @@ import { useEffect } from "react";
 import { shallowEqual, useSelector, useStore } from "react-redux";
 import { watchOtherTabs } from "@/services/otherTabs.service";
 import { warnBeforeUnload } from "@/services/unload.service";
-import { launch, readStorage, writeUnsaved } from "@/store/saving";
+import { catchUpWithOtherTabs, launch, writeUnsaved } from "@/store/saving";
 import {
   damageAcknowledged,
   savingTurnedOff,
@@ -21,8 +21,7 @@ export function useStorage() {
   useEffect(() => {
     if (status.phase !== "loading") SplashScreen.hide();
     if (status.phase !== "ready") return undefined;
-    // If this read fails, the next write repeats it and reports the failure.
-    return watchOtherTabs(() => dispatch(readStorage()).catch(() => {}));
+    return watchOtherTabs(() => dispatch(catchUpWithOtherTabs()));
   }, [dispatch, status.phase]);
 
   useEffect(() => warnBeforeUnload(() => selectUnsaved(getState()).length > 0), [getState]);

@@ -1,6 +1,5 @@
-import { router } from "expo-router";
 import { useEffect, useState } from "react";
-import { useSelector, useStore } from "react-redux";
+import { useSelector } from "react-redux";
 import { isEarned } from "@/domain/session";
 import { startRedo } from "@/store/startActions";
 import { selectDrill, selectQuestionsById } from "@/store/selectors";
@@ -9,13 +8,10 @@ import { useStartDrill } from "./useStartDrill";
 
 /** The session just completed, or null where there is none. */
 export function useSummary() {
-  const store = useStore();
   // Held, so that starting a retry does not change the screen as it leaves.
-  const [{ session, questions, attempts, sessionMs }] = useState(() =>
-    selectDrill(store.getState()),
-  );
+  const [{ session, questions, attempts, sessionMs }] = useState(useSelector(selectDrill));
   const existing = useSelector(selectQuestionsById);
-  const start = useStartDrill(router.replace);
+  const start = useStartDrill("replace");
   const isCompleted = session?.status === "completed";
 
   useEffect(() => {

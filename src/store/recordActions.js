@@ -1,4 +1,4 @@
-import { changesTheAnswer, changesTheGivens } from "@/domain/customQuestion";
+import { changesTheGivens } from "@/domain/customQuestion";
 import { mistakeAfterEdit } from "@/domain/mistakes";
 import { changeSettings, putRecord, removeRecord } from "@/domain/records/edits";
 import { newId } from "./newId";
@@ -43,8 +43,7 @@ export const saveQuestion = (id, fields) => (dispatch, getState) => {
   const undoing = [putRecord("customQuestions", before)];
   const mistake = selectMistakeOf(getState(), id);
   if (mistake && changesTheGivens(before, question)) {
-    const edited = mistakeAfterEdit(mistake, changesTheAnswer(before, question));
-    edits.push(putRecord("mistakes", edited));
+    edits.push(putRecord("mistakes", mistakeAfterEdit(mistake)));
     undoing.push(putRecord("mistakes", mistake));
   }
   dispatch(keepReportedText(id));

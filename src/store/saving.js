@@ -18,7 +18,7 @@ import {
 } from "./slices/storageSlice";
 
 /** Takes in what storage holds now, with this copy's unsaved changes on top. */
-export const readStorage = () => async (dispatch, getState, archive) => {
+const readStorage = () => async (dispatch, getState, archive) => {
   const fresh = await archive.read();
   if (!fresh) return;
   const unsaved = selectUnsaved(getState()).map(({ id, edits }) => ({
@@ -47,18 +47,24 @@ const writeOne = () => async (dispatch, getState, archive) => {
   }
 };
 
-/** Writes the waiting changes. After a failure they wait for the next call. */
-export const writeUnsaved = () => async (dispatch, getState) => {
+const writeNext = () => (dispatch) => whileOtherTabsWait(() => dispatch(writeOne()));
+
+/** The archive's queue: one task, then the waiting changes. After a failure they wait for the next. */
+const runQueue = (task) => async (dispatch, getState) => {
   if (getState().storage.isWriting || selectIsSavingOff(getState())) return;
   dispatch(writingStarted());
   try {
-    do await whileOtherTabsWait(() => dispatch(writeOne()));
-    while (selectUnsaved(getState()).length > 0);
+    await dispatch(task);
+    while (selectUnsaved(getState()).length > 0) await dispatch(writeNext());
     dispatch(writingEnded({ failed: false }));
   } catch (error) {
     dispatch(writingEnded({ failed: true, isFull: meansStorageIsFull(error) }));
   }
 };
+
+export const writeUnsaved = () => runQueue(writeNext());
+
+export const catchUpWithOtherTabs = () => runQueue(readStorage());
 
 /** Shows the edits at once and stores them all or none. It refuses what would not load again. */
 export const commit = (edits) => (dispatch) => {

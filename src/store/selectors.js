@@ -1,7 +1,8 @@
 import { createSelector, lruMemoize, weakMapMemoize } from "@reduxjs/toolkit";
 import bank from "@/data/bank.json";
-import { levelOf, pupilLevels } from "@/domain/levels";
+import { ANSWERS_FOR_LEVEL, levelsAbove, pupilLevel } from "@/domain/levels";
 import { newestMistakeFirst } from "@/domain/mistakes";
+import { LIST_NAMES } from "@/domain/records/shapes";
 import { DEFAULT_SESSION_LENGTH } from "@/domain/session";
 import { addTallies, isSinceReset, tallyAttempts } from "@/domain/statistics";
 
@@ -12,11 +13,13 @@ const flatList = (list) => {
   return (state) => flatten(state.records[list]);
 };
 
-const selectAttempts = flatList("attempts");
 export const selectSessions = flatList("sessions");
 export const selectMistakes = flatList("mistakes");
 const selectCustomQuestions = flatList("customQuestions");
 export const selectFeedback = flatList("feedback");
+
+export const selectHasRecords = ({ records }) =>
+  LIST_NAMES.some((list) => records[list].some((page) => page.length > 0));
 
 export const selectDrill = (state) => state.drill;
 export const selectResetId = (state) => state.records.settings.resetId;
@@ -78,22 +81,32 @@ export const selectTally = createSelector(
 /** A function from a question to how often it was ever answered, resets included. */
 export function selectTimesAnswered(state) {
   const counts = new Map();
-  for (const { questionId } of selectAttempts(state)) {
-    counts.set(questionId, (counts.get(questionId) ?? 0) + 1);
+  for (const page of state.records.attempts) {
+    for (const { questionId } of page) counts.set(questionId, (counts.get(questionId) ?? 0) + 1);
   }
   return ({ id }) => counts.get(id) ?? 0;
 }
 
-const bankLevels = lruMemoize(() => new Map(bank.map((one) => [one.id, levelOf(one)])));
+/** The latest attempts at a type since the reset. It reads no further back than it must. */
+function selectRecentAttempts(state, type) {
+  const [resetId, resetAt] = [selectResetId(state), selectResetAt(state)];
+  const counts = (attempt) =>
+    attempt.type === type && isSinceReset(attempt, attempt.answeredAt, resetId, resetAt);
+  return state.records.attempts
+    .reduceRight(
+      (found, page) =>
+        found.length < ANSWERS_FOR_LEVEL ? [...page.filter(counts), ...found] : found,
+      [],
+    )
+    .slice(-ANSWERS_FOR_LEVEL);
+}
 
 /** A function from a question to how many levels it is from the pupil's. */
 export function selectLevelGap(state) {
-  const [resetId, resetAt] = [selectResetId(state), selectResetAt(state)];
-  const counted = selectAttempts(state).filter((attempt) =>
-    isSinceReset(attempt, attempt.answeredAt, resetId, resetAt),
+  const levelIn = weakMapMemoize((type) =>
+    pupilLevel(selectRecentAttempts(state, type), selectQuestionsById(state)),
   );
-  const own = pupilLevels(counted, bankLevels());
-  return ({ id, type }) => Math.abs((bankLevels().get(id) ?? own[type]) - own[type]);
+  return (question) => Math.abs(levelsAbove(question, levelIn(question.type)));
 }
 
 export const selectSessionHistory = createSelector(

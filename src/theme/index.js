@@ -34,7 +34,8 @@ export const sizes = {
   icon: 22,
   largeIcon: 44,
   textArea: 112,
-  bars: 150,
+  result: 64,
+  aboveKeyboard: 440,
   column: 640,
 };
 

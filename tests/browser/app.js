@@ -1,9 +1,11 @@
+const { setTimeout: delay } = require("node:timers/promises");
 const { expect, test: base } = require("@playwright/test");
 const { answerOf, bank, PREFIX, storedList, toStored, withPrompt } = require("../support/records");
 
 /** The app as a user meets it: by roles, names and what is on screen. */
 function drive(page) {
   const visible = (locator) => locator.filter({ visible: true });
+  let lastPress = { at: 0 };
   const app = {
     page,
     dialogs: [],
@@ -12,15 +14,49 @@ function drive(page) {
     radio: (name) => page.getByRole("radio", { name: new RegExp(`^${name}(\\s|$)`) }),
     text: (text) => visible(page.getByText(text)),
     id: (testId) => visible(page.getByTestId(testId)),
-    tap: (name) => app.button(name).click(),
-    choose: (name) => app.radio(name).click(),
+    /** A deliberate press: one near the last waits until it is no double tap. */
+    async press(control) {
+      await control.scrollIntoViewIfNeeded();
+      const { y, height } = await control.boundingBox();
+      const middle = y + height / 2;
+      if (Math.abs(middle - lastPress.middle) < 40) await delay(lastPress.at + 360 - Date.now());
+      await control.click();
+      lastPress = { middle, at: Date.now() };
+    },
+    tap: (name) => app.press(app.button(name)),
+    choose: (name) => app.press(app.radio(name)),
     chooseIn: (group, name) =>
-      page
-        .getByRole("radiogroup", { name: group, exact: true })
-        .getByRole("radio", { name, exact: true })
-        .click(),
-    tab: (name) => page.getByRole("tab", { name }).click(),
-    row: (name) => page.getByRole("button", { name }).click(),
+      app.press(
+        page
+          .getByRole("radiogroup", { name: group, exact: true })
+          .getByRole("radio", { name, exact: true }),
+      ),
+    tab: (name) => app.press(page.getByRole("tab", { name })),
+    row: (name) => app.press(page.getByRole("button", { name })),
+    openMistake: () => app.press(app.id("mistake").first().getByRole("button").first()),
+
+    /** Two separate taps at one place, as a finger makes them. */
+    async doubleTap(control) {
+      await delay(400);
+      await control.click({ trial: true });
+      const { x, y, width, height } = await control.boundingBox();
+      await page.mouse.click(x + width / 2, y + height / 2);
+      await delay(40);
+      await page.mouse.click(x + width / 2 + 4, y + height / 2 - 3);
+    },
+
+    /** A finger's drag, in a context with touch. */
+    async drag({ x, y }, dx, dy) {
+      const devtools = await page.context().newCDPSession(page);
+      const touch = (type, ...touchPoints) =>
+        devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
+      await touch("touchStart", { x, y });
+      for (let step = 1; step <= 10; step += 1) {
+        await touch("touchMove", { x: x + (dx * step) / 10, y: y + (dy * step) / 10 });
+      }
+      await touch("touchEnd");
+      await page.waitForTimeout(300);
+    },
 
     /** Scrolls a list until its first row is well out of sight. */
     async scrollPast(testId) {

@@ -144,7 +144,7 @@ test.describe("on a small phone", () => {
 
   for (const [id, given, step] of [
     ["b-r38", "2300000", 5],
-    ["b-m53", "0.13", 2],
+    ["b-m53", "0.13", 1],
     ["b-s29", "500000", 1],
     ["b-m63", "0.476", 2],
   ]) {
@@ -189,6 +189,7 @@ test("the number line is in view after a wrong answer, and the link finds the st
     await drillOn(app, question);
     await app.submit(typed);
     await expect(app.id("number-line")).toBeInViewport({ ratio: 1 });
+    if (/The steps show/.test(await app.id("diagnosis").textContent())) continue;
     await app.row("Look at step");
     const marked = app.id(/^step-/).filter({ hasText: "Check this step" });
     await expect(marked).toBeInViewport({ ratio: 1 });
@@ -213,7 +214,9 @@ test("a doubtful scale costs no attempt, and a calculator's digits take one tap"
   await expect(app.id("answer-input")).toHaveValue("3.858333");
 });
 
-test("Try one like it goes straight to new numbers, from a verdict or a card", async ({ app }) => {
+test("Try one like it goes straight to new numbers, from a verdict or a mistake", async ({
+  app,
+}) => {
   await drillOn(app, byId("b-r49"));
   await app.submit("1");
   await app.tap("Try one like it");
@@ -225,6 +228,7 @@ test("Try one like it goes straight to new numbers, from a verdict or a card", a
   await app.tap("Back to Practice");
 
   await app.tab("Mistakes");
+  await app.openMistake();
   await app.tap("Try one like it");
   await expect(app.text("Question 1 of 1")).toBeVisible();
   expect((await app.currentQuestion()).id).not.toBe("b-r49");

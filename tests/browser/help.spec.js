@@ -29,8 +29,8 @@ test("a helped right answer is honest everywhere, also after a restart", async (
   await expect(app.id("accuracy")).toHaveText("0%");
   await expect(app.id("session")).toContainText("5 right with help");
   await app.tab("Mistakes 5 open");
-  await expect(app.id("mistake").first()).toContainText(/Needed help · last tried.*0 of 2/s);
-  await app.text("Show working").first().click();
+  await expect(app.id("mistake").first()).toContainText(/0 of 2.*Needed help · last tried/s);
+  await app.openMistake();
   await expect(app.id("step-5")).toBeVisible();
   await expect(app.id("diagnosis")).toHaveCount(0);
 });
@@ -138,7 +138,7 @@ test("a ruler is in view beside the field that asks for its reading", async ({ a
   await app.tap("Help me");
   await expect(app.id("number-line")).toHaveCount(0);
   await app.id("guide-input").fill("5.5");
-  await expect(app.id("map-picture")).toBeInViewport({ ratio: 1 });
+  await expect(app.id("ruler-ticks")).toBeInViewport({ ratio: 1 });
   await app.tap("Check");
   await expect(page.getByRole("alert")).toContainText("only the end mark");
   await app.id("guide-input").fill("4.5");

@@ -17,8 +17,7 @@ test("a swipe removes a mistake only after its confirmation", async ({ app, page
   await swipeLeft(app);
   await expect.poll(() => app.dialogs).toEqual([expect.stringContaining("Remove this mistake?")]);
   await expect.poll(() => app.id("mistake").boundingBox()).toEqual(resting);
-  await app.row("Show working");
-  await app.row("Hide working");
+  await expect(app.id("step-5")).toHaveCount(0);
 
   app.acceptsDialogs = true;
   await swipeLeft(app);
@@ -30,20 +29,10 @@ test("a swipe removes a mistake only after its confirmation", async ({ app, page
 test.describe("with a finger", () => {
   test.use({ hasTouch: true });
 
-  test("only a long swipe to the left asks to remove", async ({ app, page, context }) => {
+  test("only a long swipe to the left asks to remove", async ({ app }) => {
     await app.open("/mistakes", WITH_MISTAKE);
     const { y } = await app.id("mistake").boundingBox();
-    const devtools = await context.newCDPSession(page);
-    async function drag(dx, dy) {
-      const touch = (type, ...touchPoints) =>
-        devtools.send("Input.dispatchTouchEvent", { type, touchPoints });
-      await touch("touchStart", { x: 250, y: y + 60 });
-      for (let step = 1; step <= 10; step += 1) {
-        await touch("touchMove", { x: 250 + (dx * step) / 10, y: y + 60 + (dy * step) / 10 });
-      }
-      await touch("touchEnd");
-      await page.waitForTimeout(300);
-    }
+    const drag = (dx, dy) => app.drag({ x: 250, y: y + 60 }, dx, dy);
     await drag(-40, 0);
     await drag(-30, -150);
     expect(app.dialogs).toEqual([]);
@@ -57,7 +46,7 @@ test("a row opens to the last wrong answer, its slip and the steps", async ({ ap
   await app.text(OWN.prompt).click();
   await expect(app.text("Last wrong answer: 15 km")).toBeVisible();
   await expect(app.id("diagnosis")).toContainText("10 times too large");
-  await expect(app.id("step-4")).toContainText("Check this step");
+  await expect(app.id("step-5")).toContainText("Check this step");
 });
 
 test("filters combine, and Practise filtered takes the whole set", async ({ app }) => {
@@ -89,6 +78,71 @@ test("1,000 mistakes are counted on the tab but not all drawn", async ({ app, pa
   }).toPass({ intervals: [100] });
   expect(await app.id("mistake").count()).toBeLessThan(50);
 });
+
+test("five rows fit a phone, each one press target", async ({ app }) => {
+  await app.open("/mistakes", history({ answers: 100, mistakes: bank.length }));
+  const fifth = app.id("mistake").nth(4);
+  await expect(fifth).toBeInViewport({ ratio: 1 });
+  await expect(fifth.getByRole("button")).toHaveCount(1);
+});
+
+test("the filter and the place outlast a visit to Stats, after each of two drills", async ({
+  app,
+  page,
+}) => {
+  await app.open();
+  for (let drills = 0; drills < 2; drills += 1) {
+    await app.tab("Practice");
+    await app.start("Find map distance", "5");
+    await app.play(Array(5).fill(false));
+    await app.tap("Back to Practice");
+    await app.tab("Mistakes");
+  }
+  const leaveAndReturn = async () => {
+    await app.tab("Stats");
+    await app.tab("Mistakes");
+  };
+  await app.choose("Mastered");
+  await leaveAndReturn();
+  await expect(app.radio("Mastered")).toBeChecked();
+
+  await app.choose("Open");
+  const last = app.id("mistake").nth(9);
+  await page.mouse.wheel(0, 2000);
+  await expect(last).toBeInViewport();
+  await page.waitForTimeout(300);
+  const place = await last.boundingBox();
+  await leaveAndReturn();
+  expect(await last.boundingBox()).toEqual(place);
+});
+
+for (const [path, testId, leaveAndReturn] of [
+  ["/mistakes", "mistake", (app) => app.tab("Stats").then(() => app.tab("Mistakes"))],
+  ["/questions", "custom-question", (app) => app.tap("Add question").then(() => app.tap("Back"))],
+]) {
+  test(`a place far down ${path} is kept`, async ({ app, page }) => {
+    const seen = async () => {
+      await page.waitForTimeout(800);
+      return app
+        .id(testId)
+        .evaluateAll((rows) =>
+          rows
+            .map((row) => [Math.round(row.getBoundingClientRect().top), row.textContent])
+            .filter(([top]) => top > 0 && top < innerHeight),
+        );
+    };
+    await app.open(path, history({ answers: 100, mistakes: 1000 }));
+    await app.id(testId).first().hover();
+    for (let turns = 0; turns < 20; turns += 1) {
+      await page.mouse.wheel(0, 600);
+      await page.waitForTimeout(200);
+    }
+    const before = await seen();
+    expect(before.length).toBeGreaterThan(2);
+    await leaveAndReturn(app);
+    expect(await seen()).toEqual(before);
+  });
+}
 
 test("a failed write is shown on every screen, and the drill carries on", async ({ app }) => {
   await app.open();
@@ -140,14 +194,16 @@ for (const [how, hide] of [
   });
 }
 
-test("a card and the summary draw the question's bar", async ({ app, page }) => {
+test("an opened row and the summary draw the question's bar", async ({ app, page }) => {
   const bar = page.getByRole("img", { name: /^Bar scale/ });
   await app.open("/mistakes", { mistakes: [mistakeOn(byId("b-r60"))] });
+  await app.openMistake();
   await expect(bar).toBeVisible();
   await app.tap("Practise filtered");
   await app.submit("35");
   await app.tap("Next");
-  await expect(app.id("retry-item").getByRole("img")).toBeVisible();
+  await app.tap("Show working");
+  await expect(bar).toBeVisible();
   await app.tap("Look at step 4");
   await expect(app.id("step-4")).toBeInViewport({ ratio: 1 });
 });
@@ -155,7 +211,7 @@ test("a card and the summary draw the question's bar", async ({ app, page }) => 
 test.describe("on a small phone", () => {
   test.use({ viewport: { width: 320, height: 568 } });
 
-  test("the filters leave room for a card, and the count leaves the icon clear", async ({
+  test("the filters leave room for a row, and the count leaves the icon clear", async ({
     app,
     page,
   }) => {

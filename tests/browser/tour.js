@@ -86,6 +86,7 @@ const TOUR = {
     await app.id("number-line").scrollIntoViewIfNeeded();
     await see("map-working");
     await app.page.goto("/mistakes");
+    await app.openMistake();
     await app.id("map-picture").scrollIntoViewIfNeeded();
     await see("map-card");
   },
@@ -117,7 +118,7 @@ const TOUR = {
     await see("practice-short-pool");
     await app.tab("Mistakes");
     await see("mistakes");
-    await app.text("Show working").first().click();
+    await app.openMistake();
     await app.id("step-1").scrollIntoViewIfNeeded();
     await see("mistakes-working");
     await app.tap("Show more filters");
@@ -178,12 +179,22 @@ const TOUR = {
     await see("feedback-refused");
     await app.tap("Link a question");
     await see("feedback-picker");
-    await app.row("A real distance of 2 km");
+    await app.row("A real distance of 1 km");
     await app.page.getByLabel("Your feedback").fill(`The wording is unclear. ${"x".repeat(80)}`);
     await app.tap("Save");
     await app.tap("Share");
     await app.text("Sharing is not available").scrollIntoViewIfNeeded();
     await see("feedback");
+  },
+
+  async "a Safari tab"(app, see) {
+    await app.page.addInitScript(() => (navigator.standalone = false));
+    await app.open();
+    await app.button("Carry on in this tab").waitFor();
+    await see("safari-install");
+    await app.open("/", history({ answers: 10 }));
+    await app.button("Start").waitFor();
+    await see("safari-practice");
   },
 
   async problems(app, see) {

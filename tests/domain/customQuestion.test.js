@@ -1,4 +1,4 @@
-import { changesTheAnswer, composeFromScale, composeQuestion } from "@/domain/customQuestion";
+import { changesTheGivens, composeFromScale, composeQuestion } from "@/domain/customQuestion";
 import { searchQuestions } from "@/domain/feedback";
 import { formatAnswer, solveQuestion } from "@/domain/solve";
 import { plain } from "../support/printed";
@@ -54,13 +54,18 @@ test("an answer too large to type is refused", () => {
   expect(composeQuestion(typed).error).toMatch(/larger unit/);
 });
 
+const fromBoth = (map, real) =>
+  composeQuestion({ type: "findReal", ...distances(map, real) }).fields;
+
 test.each([
-  [exercise(null, "4 cm", "2 km"), exercise(null, "4 cm", "2000 m"), false],
+  [fromBoth("4 cm", "2 km"), exercise(50000, "4 cm", "km"), false],
+  [fromBoth("4 cm", "2 km"), fromBoth("8 cm", "2 km"), true],
+  [exercise(null, "4 cm", "2 km"), exercise(null, "4 cm", "2000 m"), true],
   [exercise(null, "4 cm", "2 km"), exercise(null, "4 cm", "3 km"), true],
   [exercise(50000, "4 cm", "km"), exercise(50000, "4 cm", "m"), true],
   [exercise(100000, "4 cm", "km"), exercise(100000, "cm", "4 km"), true],
-])("edit %# changes the answer or not", (before, after, changes) => {
-  expect(changesTheAnswer(before, after)).toBe(changes);
+])("edit %# changes what the pupil is given, or not", (before, after, changes) => {
+  expect(changesTheGivens(before, after)).toBe(changes);
 });
 
 test.each(["500000 railway 9", "9 500000 railway", "railway 1:500 000 9", "9 500,000 RAILWAY"])(

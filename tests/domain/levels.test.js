@@ -1,4 +1,4 @@
-import { levelOf, pupilLevels } from "@/domain/levels";
+import { levelOf, pupilLevel } from "@/domain/levels";
 import { banked } from "../support/questions";
 import { bank } from "../support/records";
 
@@ -34,13 +34,12 @@ test.each([
   ["+0 +0 +0 h1 h1 h1", 1],
   ["+2 +2 +2 +2 +2 +2 -2 -2 -2 -2", 1],
   ["-0 -0 -0 +0 +0 +0", 1],
-])("%s leaves a pupil at level %d, in that type alone", (answers, level) => {
+])("%s leaves a pupil at level %d", (answers, level) => {
   const attempts = answers.split(" ").map(([result, questionId]) => ({
-    type: "findMap",
     questionId,
     correct: result !== "-",
     helped: result === "h",
   }));
-  const bankLevels = new Map([0, 1, 2].map((own) => [String(own), own]));
-  expect(pupilLevels(attempts, bankLevels)).toEqual({ findScale: 0, findMap: level, findReal: 0 });
+  const questions = new Map(["b-r75", "b-r1", "b-r29"].map((id, own) => [String(own), banked(id)]));
+  expect(pupilLevel(attempts, questions)).toBe(level);
 });

@@ -9,7 +9,8 @@ async function startDrill() {
   await tap("Start");
   const spies = ["scrollIntoView", "moveFocus"].map((name) => jest.spyOn(device, name));
   /** The testID of each view scrolled to, and of each one focused, since the last call. */
-  return () => spies.map(({ mock }) => mock.calls.splice(0).map(([view]) => view.props.testID));
+  return () =>
+    spies.map(({ mock }) => mock.calls.splice(0).map(([views]) => [views].flat()[0].props.testID));
 }
 
 test("Help me scrolls and moves the screen reader once its views are laid out, and only once", async () => {

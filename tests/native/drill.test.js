@@ -1,5 +1,5 @@
 import { fireEvent, screen, within } from "expo-router/testing-library";
-import { Alert } from "react-native";
+import { Alert, StyleSheet } from "react-native";
 import { bank, customQuestion, mistakeOn, spaced } from "../support/records";
 import {
   answerAlert,
@@ -154,10 +154,21 @@ test("a double tap skips no verdict, and a quick tap elsewhere counts", async ()
   expect(screen.getByText("Question 2 of 2")).toBeOnTheScreen();
 });
 
+test("a double tap does not reach a field that its first half brought", async () => {
+  const takesTouches = () =>
+    screen.UNSAFE_root.findAll(({ props }) => StyleSheet.flatten(props.style)?.pointerEvents)
+      .length === 0;
+  await drillOwnQuestion({ type: "findMap" });
+  await tapAt("Help me", 100, 400);
+  expect(takesTouches()).toBe(false);
+  await wait();
+  expect(takesTouches()).toBe(true);
+});
+
 test("the keyboard waits on a drawn map", async () => {
   await openApp("/mistakes", { mistakes: [mistakeOn(bank.find(({ picture }) => picture))] });
-  expect(screen.getByTestId("map-picture")).toBeOnTheScreen();
   await tap("Practise filtered");
+  expect(screen.getByTestId("map-picture")).toBeOnTheScreen();
   expect(screen.getByTestId("answer-input").props.autoFocus).toBe(false);
 });
 

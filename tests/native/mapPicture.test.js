@@ -16,3 +16,11 @@ test.each(bank.filter(({ picture }) => picture).map((question) => [question.id, 
     expect(shapes().length).toBeLessThanOrEqual(MOST_SHAPES);
   },
 );
+
+// A phone takes a height from the uncapped width, which would stretch the frame on a tablet.
+test("the map’s width is capped outside the view that has its shape", () => {
+  render(<QuestionPicture question={bank.find(({ picture }) => picture)} />);
+  expect(screen.root).toHaveStyle({ maxWidth: 400 });
+  expect(screen.getByRole("img")).toHaveStyle({ aspectRatio: 4 / 3 });
+  expect(screen.getByRole("img")).not.toHaveStyle({ maxWidth: 400 });
+});

@@ -1,5 +1,6 @@
 import { router } from "expo-router";
-import { act, fireEvent, renderRouter, screen } from "expo-router/testing-library";
+import { act, fireEvent, renderRouter, screen, within } from "expo-router/testing-library";
+import { StrictMode } from "react";
 import { Alert, AccessibilityInfo, AppState, DeviceEventEmitter, Platform } from "react-native";
 import { appStore } from "@/store/appStore";
 import { memoryStorage } from "../support/memoryStorage";
@@ -7,24 +8,31 @@ import { answerOf, bank, spaced, storedList, toStored, withPrompt } from "../sup
 
 export const wait = (ms = 400) => act(() => jest.advanceTimersByTimeAsync(ms));
 
-export async function relaunch(initialUrl = "/") {
+export async function relaunch(path = "/") {
   screen.unmount();
-  await mount(initialUrl);
+  await mount(path);
 }
 
-async function mount(initialUrl) {
+async function mount(path) {
   appStore.clearCache();
-  renderRouter("./app", { initialUrl });
+  renderRouter("./app", { wrapper: StrictMode });
   await wait();
+  // Under StrictMode the router forgets an initialUrl.
+  if (path !== "/") act(() => router.navigate(path));
   await wait();
 }
 
-export async function openApp(initialUrl = "/", records = {}) {
+export async function openApp(path = "/", records = {}) {
   global.phoneStorage = memoryStorage(toStored(records));
   jest.spyOn(Alert, "alert").mockClear();
   heard();
-  await mount(initialUrl);
+  await mount(path);
   return global.phoneStorage;
+}
+
+export async function chooseIn(group, name) {
+  fireEvent.press(within(screen.getByLabelText(group)).getByRole("radio", { name }));
+  await wait();
 }
 
 export const stored = (list) => storedList(global.phoneStorage.dump(), list);
@@ -39,8 +47,8 @@ export async function tap(name, role) {
 }
 
 /** A finger's tap at a place on the screen, and the short time before the next one. */
-export async function tapAt(name, pageX, pageY) {
-  fireEvent.press(control(name), { nativeEvent: { pageX, pageY }, timeStamp: Date.now() });
+export async function tapAt(name, pageX, pageY, role) {
+  fireEvent.press(control(name, role), { nativeEvent: { pageX, pageY }, timeStamp: Date.now() });
   await wait(100);
 }
 

@@ -3,10 +3,11 @@ import { Alert, Platform } from "react-native";
 import { tones } from "@/theme";
 import { banked } from "../support/questions";
 import { history, mistakeOn, OWN, WITH_MISTAKE } from "../support/records";
-import { answerAlert, goBack, heard, openApp, stored, tap, tapAt } from "./phone";
+import { answerAlert, goBack, heard, openApp, stored, submit, tap, tapAt } from "./phone";
 
 test("Remove asks once, however it is tapped, and only its action removes", async () => {
   await openApp("/mistakes", WITH_MISTAKE);
+  await tap(/Wrong 1 time/);
   await tapAt("Remove", 300, 400);
   await tapAt("Remove", 300, 400);
   expect(Alert.alert).toHaveBeenCalledTimes(1);
@@ -39,6 +40,43 @@ test("each filter narrows the list, and the count is spoken", async () => {
   expect(counts).toEqual([2, 1, 2, 1, 0]);
   expect(screen.getByText("No mistakes match these filters")).toBeOnTheScreen();
   expect(heard().slice(0, 2)).toEqual(["3 mistakes", "2 mistakes · Real distance"]);
+});
+
+test("a new mistake clears a filter that hides it, even once it has been got right", async () => {
+  const mastered = mistakeOn(banked("b-r3"), { status: "mastered", consecutiveCorrect: 2 });
+  await openApp("/mistakes", { customQuestions: [OWN], mistakes: [mastered] });
+  await tap("Mastered", "radio");
+  await tap("Practice", "tab");
+  await tap("My questions", "radio");
+  for (const [start, typed] of [
+    ["Start", "15"],
+    ["Retry wrong ones", "1.5"],
+  ]) {
+    await tap(start);
+    await submit(typed);
+    await tap("Next");
+  }
+  await tap("Back to Practice");
+  await tap("Mistakes 1 open", "tab");
+  expect(screen.getByTestId("mistake")).toHaveTextContent(/Open · 1 of 2/);
+});
+
+test("so does one that follows the deletion of the newest mistake’s question", async () => {
+  const mistakes = [mistakeOn(banked("b-s29"), { order: 1 }), mistakeOn(OWN, { order: 2 })];
+  await openApp("/mistakes", { customQuestions: [OWN], mistakes });
+  await tap("Mastered", "radio");
+  await tap("More", "tab");
+  await tap(/^My questions/);
+  await tap("Delete");
+  await answerAlert("Delete");
+  await tap("Back");
+  await tap("Practice", "tab");
+  await tap("Start");
+  await submit("0.07");
+  await tap("Quit");
+  await answerAlert("Quit");
+  await tap("Mistakes 2 open", "tab");
+  expect(screen.getAllByTestId("mistake")).toHaveLength(2);
 });
 
 test("Stats lists the newest ten sessions, newest first", async () => {

@@ -9,8 +9,8 @@ test.each([
   ["scrolled past", 20, 100, false, [912]],
   ["too tall", 200, 500, false, [1092]],
   ["too tall, with the caret at its end", 200, 500, true, [1308]],
-])("a view that is %s is brought into view", (_, top, height, prefersEnd, offsets) => {
+])("a view that is %s is brought into view", async (_, top, height, prefersEnd, offsets) => {
   const pane = { ...placed(100, 300), scrollTop: 1000, scrollTo: jest.fn() };
-  scrollIntoView(placed(top, height), { getNativeScrollRef: () => pane }, prefersEnd);
+  await scrollIntoView([placed(top, height)], pane, { prefersEnd });
   expect(pane.scrollTo.mock.calls.map(([{ y }]) => y)).toEqual(offsets);
 });

@@ -5,8 +5,10 @@ import { answerAlert, openApp, relaunch, stored, submit, tap, type } from "./pho
 test("where storage cannot be read, the app carries on and writes nothing", async () => {
   const storage = await openApp("/", { customQuestions: [OWN] });
   storage.unreadableKey = `${PREFIX}customQuestions`;
-  await relaunch("/questions");
+  await relaunch();
   await tap("Carry on without saving");
+  await tap("More", "tab");
+  await tap(/^My questions/);
   await tap("Add question");
   type("map-input", "4");
   type("real-input", "2");

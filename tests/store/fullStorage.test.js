@@ -1,5 +1,5 @@
 import { putRecord, removeRecord } from "@/domain/records/edits";
-import { commit, readStorage, writeUnsaved } from "@/store/saving";
+import { commit, catchUpWithOtherTabs, writeUnsaved } from "@/store/saving";
 import { memoryStorage } from "../support/memoryStorage";
 import { history, mistakeOn, OWN, PREFIX, storedList, toStored } from "../support/records";
 import { launchApp } from "./launchApp";
@@ -90,7 +90,7 @@ test("another copy learns of the deletion", async () => {
   const { storage, app } = await openWithRoom(0);
   const other = await launchApp(storage);
   await app.run(commit(DELETIONS.feedback));
-  await other.run(readStorage());
+  await other.run(catchUpWithOtherTabs());
   expect(other.list("feedback")).toEqual([]);
 });
 

@@ -57,6 +57,14 @@ test("a pupil who is always right is at the top in the fourth session, until a r
     expect((await play(app, always)).map(levelOf)).toEqual(Array(10).fill(0));
   }));
 
+test("each type has a level of its own", () =>
+  forNewPupils(3, async (app) => {
+    await play(app, ({ type }) => type === "findMap");
+    for (const question of await play(app, always)) {
+      expect(levelOf(question)).toBe(question.type === "findMap" ? 1 : 0);
+    }
+  }));
+
 test("a pupil who can do only easy questions gets more right than a blind draw would give", async () => {
   const isEasy = (question) => levelOf(question) === 0;
   const asked = [];

@@ -1,6 +1,6 @@
 import { changeSettings, putRecord, removeRecord } from "@/domain/records/edits";
 import { meansStorageIsFull } from "@/services/storageErrors";
-import { commit, launch, readStorage, writeUnsaved } from "@/store/saving";
+import { commit, launch, catchUpWithOtherTabs, writeUnsaved } from "@/store/saving";
 import { savingTurnedOff, selectIsAllSaved, selectIsSavingOff } from "@/store/slices/storageSlice";
 import { memoryStorage } from "../support/memoryStorage";
 import { history, mistakeOn, OWN, PREFIX, storedList, toStored } from "../support/records";
@@ -75,7 +75,7 @@ describe("two copies on one storage", () => {
     storage.writesLeft = Infinity;
     await second.run(wrongAnswer(attempts[100], 1));
 
-    await first.run(readStorage());
+    await first.run(catchUpWithOtherTabs());
     expect(first.list("attempts")).toHaveLength(101);
     expect(first.list("mistakes")).toMatchObject([{ wrongCount: 2 }]);
 

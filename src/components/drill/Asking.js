@@ -45,7 +45,7 @@ function AnswerField({ answer, onSubmit, onHelp, isAside, ...props }) {
 export function Asking({ question, notice, answer, guide, onHelp, onSubmit }) {
   const answering = { answer, onSubmit };
   return (
-    <Body>
+    <Body hasFields>
       {notice && (
         <AppText variant="label" tone="warning">
           {notice}

@@ -1,4 +1,4 @@
-import { memo, useState } from "react";
+import { useState } from "react";
 import { View } from "react-native";
 import { CATEGORY_NAMES, feedbackMessage, reportedText } from "@/domain/feedback";
 import { formatDay, joinUnits } from "@/domain/format";
@@ -12,7 +12,7 @@ import { RecordCard } from "../RecordCard";
 const NO_SHARE_SHEET =
   "Sharing is not available here. Your feedback is still listed, and you can copy its text.";
 
-export const FeedbackCard = memo(function FeedbackCard({ entry, question, onShare, onDelete }) {
+export function FeedbackCard({ entry, question, onShare, onDelete }) {
   const [couldShare, setCouldShare] = useState(true);
   const share = async () => setCouldShare(await onShare(feedbackMessage(entry, question)));
   return (
@@ -35,4 +35,4 @@ export const FeedbackCard = memo(function FeedbackCard({ entry, question, onShar
       <ErrorLine message={couldShare ? null : NO_SHARE_SHEET} />
     </RecordCard>
   );
-});
+}

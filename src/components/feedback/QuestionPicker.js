@@ -13,7 +13,6 @@ export function QuestionPicker({ questions, onPick }) {
   return (
     <ListBody
       data={searchQuestions(questions, search)}
-      shortestRow={88}
       ListHeaderComponent={
         <TextField label="Search the questions" value={search} onChangeText={setSearch} />
       }

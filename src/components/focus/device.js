@@ -1,6 +1,6 @@
 import { useEffect, useEffectEvent, useState } from "react";
 import { AccessibilityInfo } from "react-native";
-import { space } from "@/theme";
+import { scrollToShow } from "./scrolling";
 
 /** Queued, or iOS would cut it off with whatever takes the focus. */
 export const announce = (message) =>
@@ -9,19 +9,17 @@ export const announce = (message) =>
 /** Moves the screen reader. On a phone, focus() only works on a text field. */
 export const moveFocus = (view) => AccessibilityInfo.sendAccessibilityEvent(view, "focus");
 
-/** Scrolls as little as shows the view. Of one too tall, it shows the start, or the end if asked. */
-export function scrollIntoView(view, scroller, prefersEnd) {
-  const pane = scroller.getNativeScrollRef();
-  view.measureInWindow((_x, top, _width, height) =>
-    pane.measureInWindow((_paneX, paneTop, _paneWidth, paneHeight) => {
-      const toStart = top - space.sm - paneTop;
-      const toEnd = top + height + space.sm - (paneTop + paneHeight);
-      const by = prefersEnd
-        ? Math.max(toEnd, Math.min(toStart, 0))
-        : Math.min(toStart, Math.max(toEnd, 0));
-      if (by !== 0) pane.scrollTo({ y: pane.scrollTop + by, animated: false });
-    }),
+/** On a phone the keyboard shrinks the pane, so a page needs no room to scroll above it. */
+export const roomForKeyboard = null;
+
+const boxOf = (view) =>
+  new Promise((resolve) =>
+    view.measureInWindow((_x, top, _width, height) => resolve({ top, bottom: top + height })),
   );
+
+export async function scrollIntoView(views, pane, { prefersEnd } = {}) {
+  const by = scrollToShow(await Promise.all(views.map(boxOf)), await boxOf(pane), prefersEnd);
+  if (by !== 0) pane.scrollTo({ y: pane.scrollTop + by, animated: false });
 }
 
 /**

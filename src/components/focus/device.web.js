@@ -1,14 +1,24 @@
 import { useEffect, useEffectEvent } from "react";
-import { space } from "@/theme";
+import { sizes, space } from "@/theme";
+import { scrollToShow } from "./scrolling";
 
 /** A browser speaks by role and aria-live. */
 export const announce = () => {};
 
 export const moveFocus = (view) => view.focus({ preventScroll: true });
 
-export function scrollIntoView(view) {
-  view.style.scrollMargin = `${space.sm}px`;
-  view.scrollIntoView({ block: "nearest" });
+// A phone's keyboard lies over the page unannounced. So what is being typed always goes to the
+// top of the window, and a page with a field has the room to scroll it there.
+export const roomForKeyboard = {
+  paddingBottom: `max(${space.lg}px, 100vh - ${sizes.aboveKeyboard}px)`,
+};
+
+const boxOf = (view) => view.getBoundingClientRect();
+
+export function scrollIntoView(views, pane, { prefersEnd, isTyping } = {}) {
+  const { top, bottom } = boxOf(pane);
+  const clear = { top, bottom: isTyping ? Math.min(bottom, sizes.aboveKeyboard) : bottom };
+  pane.scrollTop += scrollToShow(views.map(boxOf), clear, prefersEnd);
 }
 
 /** A browser lays a view out as soon as it is asked about it, so there is no onLayout to give. */

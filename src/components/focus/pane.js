@@ -1,4 +1,4 @@
-import { createContext, use, useEffect, useRef, useState } from "react";
+import { createContext, use, useEffect, useRef } from "react";
 import { moveFocus, scrollIntoView, useOnceLaidOut } from "./device";
 
 /** The scrolling part of the screen, for whatever inside it has to be seen. */
@@ -7,32 +7,42 @@ export const Pane = createContext(null);
 /** For Body and ListBody: the value for Pane, and the props for their scroll view. */
 export function usePane() {
   const scroller = useRef(null);
-  const onResize = useRef(null);
-  const [pane] = useState(() => ({
-    show: (view, prefersEnd) => scrollIntoView(view, scroller.current, prefersEnd),
-    follow(listener) {
-      onResize.current = listener;
-      return () => {
-        if (onResize.current === listener) onResize.current = null;
-      };
-    },
-  }));
-  return [pane, { ref: scroller, onLayout: () => onResize.current?.() }];
+  const typing = useRef(null);
+  const result = useRef(null);
+  const show = (views, how) => scrollIntoView(views, scroller.current.getNativeScrollRef(), how);
+  function showTyping() {
+    if (!typing.current) return;
+    const { field, prefersEnd } = typing.current;
+    show([result.current, field].filter(Boolean), { prefersEnd, isTyping: true });
+  }
+  function follow(focused) {
+    typing.current = focused;
+    showTyping();
+    return () => {
+      if (typing.current === focused) typing.current = null;
+    };
+  }
+  return [
+    { show, follow, showTyping, result },
+    { ref: scroller, onLayout: showTyping },
+  ];
 }
 
-/** Props for a view that stays in sight while it grows, or while the keyboard shrinks the pane. */
-export function useKeptInView(isKept, prefersEnd) {
-  const pane = use(Pane);
+/** Props for a field that stays in sight while it grows, or while the keyboard shrinks the pane. */
+export function useKeptInView(isFocused, prefersEnd) {
+  const { follow, showTyping } = use(Pane);
   const ref = useRef(null);
-  useEffect(() => {
-    if (!isKept) return undefined;
-    const show = () => ref.current && pane.show(ref.current, prefersEnd);
-    show();
-    return pane.follow(show);
-  }, [isKept, pane, prefersEnd]);
-  // A browser watches the size only of a view that had an onLayout from the start.
-  const onLayout = () => isKept && ref.current && pane.show(ref.current, prefersEnd);
-  return { ref, collapsable: false, onLayout };
+  useEffect(
+    () => (isFocused ? follow({ field: ref.current, prefersEnd }) : undefined),
+    [isFocused, follow, prefersEnd],
+  );
+  return { ref, collapsable: false, onLayout: showTyping };
+}
+
+/** Props for the one view that stays in sight along with whichever field has the focus. */
+export function useShownWhileTyping() {
+  const { result, showTyping } = use(Pane);
+  return { ref: result, collapsable: false, onLayout: showTyping };
 }
 
 /**
@@ -44,7 +54,7 @@ export function useArrival(cue) {
   const block = useRef(null);
   const start = useRef(null);
   const onLayout = useOnceLaidOut(cue, () => {
-    pane.show(block.current ?? start.current);
+    pane.show([block.current ?? start.current]);
     if (start.current) moveFocus(start.current);
   });
   return [

@@ -1,4 +1,4 @@
-import { useMemo, useState } from "react";
+import { useState } from "react";
 import { PanResponder, StyleSheet, View } from "react-native";
 import { radius, space, tones } from "@/theme";
 import { Icon } from "../Icon";
@@ -13,23 +13,19 @@ const isLeftSwipe = (_, { dx, dy }) => -dx > SWIPE_BEGINS_AT && -dx > 2 * Math.a
  *
  * Not gesture-handler's swipeable: with Reanimated it adds 1 MB and slows every row.
  */
-export function SwipeToRemove({ onRemove, children }) {
+export function SwipeToRemove({ onRemove, style, ...props }) {
   // Null unless a swipe is under way.
   const [offset, setOffset] = useState(null);
-  const { panHandlers } = useMemo(
-    () =>
-      PanResponder.create({
-        onMoveShouldSetPanResponderCapture: isLeftSwipe,
-        onPanResponderTerminationRequest: () => false,
-        onPanResponderMove: (_, { dx }) => setOffset(Math.min(dx, 0)),
-        onPanResponderTerminate: () => setOffset(null),
-        onPanResponderRelease(_, { dx }) {
-          setOffset(null);
-          if (-dx > SWIPE_REMOVES_AT) onRemove();
-        },
-      }),
-    [onRemove],
-  );
+  const { panHandlers } = PanResponder.create({
+    onMoveShouldSetPanResponderCapture: isLeftSwipe,
+    onPanResponderTerminationRequest: () => false,
+    onPanResponderMove: (_, { dx }) => setOffset(Math.min(dx, 0)),
+    onPanResponderTerminate: () => setOffset(null),
+    onPanResponderRelease(_, { dx }) {
+      setOffset(null);
+      if (-dx > SWIPE_REMOVES_AT) onRemove();
+    },
+  });
 
   const isSwiping = offset !== null;
   return (
@@ -39,9 +35,11 @@ export function SwipeToRemove({ onRemove, children }) {
           <Icon name="trash-outline" color={tones.wrong.color} />
         </View>
       )}
-      <View collapsable={false} style={isSwiping && { transform: [{ translateX: offset }] }}>
-        {children}
-      </View>
+      <View
+        {...props}
+        collapsable={false}
+        style={[style, isSwiping && { transform: [{ translateX: offset }] }]}
+      />
       {/* A mouse drag ends in a click, which must not press anything. */}
       {isSwiping && <View style={StyleSheet.absoluteFill} />}
     </View>

@@ -1,4 +1,3 @@
-import { memo } from "react";
 import { TYPE_NAMES } from "@/domain/questionTypes";
 import { AppText } from "../AppText";
 import { Badge } from "../Badge";
@@ -6,7 +5,7 @@ import { Button } from "../Button";
 import { Prompt } from "../Prompt";
 import { RecordCard } from "../RecordCard";
 
-export const CustomQuestionCard = memo(function CustomQuestionCard({ question, onEdit, onDelete }) {
+export function CustomQuestionCard({ question, onEdit, onDelete }) {
   return (
     <RecordCard
       testID="custom-question"
@@ -25,4 +24,4 @@ export const CustomQuestionCard = memo(function CustomQuestionCard({ question, o
       {Boolean(question.note) && <AppText>{question.note}</AppText>}
     </RecordCard>
   );
-});
+}

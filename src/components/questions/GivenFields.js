@@ -22,6 +22,12 @@ export function BothDistances({ map, real }) {
 
 /** An exercise as a book prints it. Of the unknown distance, only the unit is asked for. */
 export function ScaleAndDistance({ type, scaleForm, scale, keyMap, keyReal, map, real, onChoose }) {
+  const unknown = type === "findMap" ? map : real;
+  // Its hidden number belongs to the old unit.
+  function setUnit(unit) {
+    unknown.setUnit(unit);
+    unknown.setText("");
+  }
   return (
     <>
       <Segments
@@ -40,7 +46,7 @@ export function ScaleAndDistance({ type, scaleForm, scale, keyMap, keyReal, map,
         </>
       )}
       {type === "findMap" ? <RealField field={real} /> : <MapField field={map} />}
-      <UnitPicker showLabel label="Answer unit" field={type === "findMap" ? map : real} />
+      <UnitPicker showLabel label="Answer unit" field={{ unit: unknown.unit, setUnit }} />
     </>
   );
 }

@@ -9,10 +9,10 @@ export function QuestionPreview({ derived, fields, solution }) {
   if (!derived && !fields) return null;
   const scale = derived && `Scale ${formatAnswer(derived)}`;
   const answer = solution && formatAnswer(solution);
-  // The whole prompt would be too much to hear after every digit.
+  // The whole prompt would be too much to hear at every pause.
   const spoken = [scale, solution?.unit && `Answer: ${answer}`].filter(Boolean).join(". ");
   return (
-    <Announced isPolite message={spoken}>
+    <Announced isPolite followsTyping message={spoken}>
       <TintedBox testID="question-preview">
         {scale && (
           <AppText variant="heading" tone="primary">

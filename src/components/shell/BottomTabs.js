@@ -45,13 +45,14 @@ function Tab({ title, icon, count, isSelected, onPress }) {
 }
 
 /** Unlike the router's own bar, this one wraps where large text would be cut short. */
-export function BottomTabs({ tabs, selected, onSelect }) {
+export function BottomTabs({ tabs, counts, selected, onSelect }) {
   return (
     <View {...ROLES.bar} style={styles.bar}>
       {tabs.map((tab) => (
         <Tab
           key={tab.name}
           {...tab}
+          count={counts[tab.name]}
           isSelected={tab.name === selected}
           onPress={() => onSelect(tab.name)}
         />

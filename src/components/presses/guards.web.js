@@ -1,12 +1,17 @@
-import { DOUBLE_TAP_MS } from "./doubleTap";
+import { DOUBLE_TAP_MS, isSecondHalf } from "./doubleTap";
 
 const CONTROLS = "button, [role=radio], [role=tab]";
 
 const isPress = ({ key, target }) =>
   key === "Enter" ? !target.matches("textarea") : key === " " && target.matches(CONTROLS);
 
-/** Drops a held or doubled Enter or Space. Anything else in between makes the next one count. */
-export function guardKeys() {
+const keepFocus = (event) => isSecondHalf(event) && event.preventDefault();
+
+/**
+ * Drops a held or doubled Enter or Space: anything else in between makes the next one count.
+ * It also leaves the focus where the first half of a double tap put it.
+ */
+export function guardWindow() {
   let pressedAt = -Infinity;
   const forget = () => (pressedAt = -Infinity);
   function onKeyDown(event) {
@@ -24,5 +29,9 @@ export function guardKeys() {
   const options = { capture: true, signal: listening.signal };
   window.addEventListener("keydown", onKeyDown, options);
   window.addEventListener("input", forget, options);
+  window.addEventListener("mousedown", keepFocus, options);
   return () => listening.abort();
 }
+
+/** guardWindow covers the fields too. */
+export const useFieldGuard = () => null;

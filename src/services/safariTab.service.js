@@ -1,0 +1,3 @@
+// A phone app keeps its records until it is uninstalled.
+
+export const isSafariTab = false;
