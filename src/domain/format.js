@@ -1,4 +1,4 @@
-import { lightFormat } from "date-fns/lightFormat";
+import { format } from "date-fns/format";
 import { Decimal, decimalPlaces, runsOn } from "./decimal";
 import { ladderBetween, unitFactor } from "./units";
 
@@ -47,11 +47,6 @@ export function formatTimeTaken(ms) {
   return seconds < 60 ? `${seconds} s` : `${Math.floor(seconds / 60)} min ${seconds % 60} s`;
 }
 
-// date-fns names months only in its full formatter, which brings a locale and 40 modules.
-const MONTHS = "Jan Feb Mar Apr May Jun Jul Aug Sep Oct Nov Dec".split(" ");
+export const formatDay = (isoTime) => format(isoTime, "d MMM yyyy");
 
-export const formatDay = (isoTime) =>
-  lightFormat(isoTime, `d '${MONTHS[new Date(isoTime).getMonth()]}' yyyy`);
-
-export const formatDayAndTime = (isoTime) =>
-  `${formatDay(isoTime)}, ${lightFormat(isoTime, "HH:mm")}`;
+export const formatDayAndTime = (isoTime) => format(isoTime, "d MMM yyyy, HH:mm");
