@@ -2,7 +2,7 @@ import { useEffect, useEffectEvent } from "react";
 import { sizes, space } from "@/theme";
 import { scrollToShow } from "./scrolling";
 
-/** A browser speaks by role and aria-live. */
+/** A browser speaks a view whose role is alert or status, unasked. */
 export const announce = () => {};
 
 export const moveFocus = (view) => view.focus({ preventScroll: true });
