@@ -14,14 +14,15 @@ function drive(page) {
     radio: (name) => page.getByRole("radio", { name: new RegExp(`^${name}(\\s|$)`) }),
     text: (text) => visible(page.getByText(text)),
     id: (testId) => visible(page.getByTestId(testId)),
-    /** A deliberate press: one near the last waits until it is no double tap. */
+    /** A deliberate press: one on or near the last control waits until it is no double tap. */
     async press(control) {
       await control.scrollIntoViewIfNeeded();
       const { y, height } = await control.boundingBox();
-      const middle = y + height / 2;
-      if (Math.abs(middle - lastPress.middle) < 40) await delay(lastPress.at + 360 - Date.now());
+      const [name, middle] = [String(control), y + height / 2];
+      const isAgain = name === lastPress.name || Math.abs(middle - lastPress.middle) < 40;
+      if (isAgain) await delay(lastPress.at + 360 - Date.now());
       await control.click();
-      lastPress = { middle, at: Date.now() };
+      lastPress = { name, middle, at: Date.now() };
     },
     tap: (name) => app.press(app.button(name)),
     choose: (name) => app.press(app.radio(name)),

@@ -108,6 +108,7 @@ test("the filter and the place outlast a visit to Stats, after each of two drill
 
   await app.choose("Open");
   const last = app.id("mistake").nth(9);
+  await last.waitFor();
   await page.mouse.wheel(0, 2000);
   await expect(last).toBeInViewport();
   await page.waitForTimeout(300);
