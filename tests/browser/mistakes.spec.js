@@ -79,6 +79,15 @@ test("1,000 mistakes are counted on the tab but not all drawn", async ({ app, pa
   expect(await app.id("mistake").count()).toBeLessThan(50);
 });
 
+test("a list draws its rows in a browser that never calls itself idle", async ({ app, page }) => {
+  await page.addInitScript(() => (window.requestIdleCallback = () => 1));
+  await app.open("/mistakes", { mistakes: bank.slice(0, 10).map((each) => mistakeOn(each)) });
+  await app.choose("Mastered");
+  await expect(app.id("mistake")).toHaveCount(0);
+  await app.choose("Open");
+  await expect(app.id("mistake")).toHaveCount(10);
+});
+
 test("five rows fit a phone, each one press target", async ({ app }) => {
   await app.open("/mistakes", history({ answers: 100, mistakes: bank.length }));
   const fifth = app.id("mistake").nth(4);

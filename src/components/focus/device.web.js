@@ -1,6 +1,11 @@
 import { useEffect, useEffectEvent } from "react";
+import { InteractionManager } from "react-native";
 import { sizes, space } from "@/theme";
 import { scrollToShow } from "./scrolling";
+
+// A list draws further rows when the browser is idle, which Chrome may never call a still page.
+// With a deadline, here one frame, it draws them on a timer.
+InteractionManager.setDeadline(16);
 
 /** A browser speaks a view whose role is alert or status, unasked. */
 export const announce = () => {};
